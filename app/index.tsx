@@ -1,0 +1,1 @@
+export { LastTabRedirect as default } from '../src/components/shell';

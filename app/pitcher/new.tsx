@@ -1,0 +1,1 @@
+export { PitcherFormScreen as default } from '../../src/components/pitchers';

@@ -1,0 +1,17 @@
+import '@expo/metro-runtime';
+import { enableScreens } from 'react-native-screens';
+import { createCommonServices } from '../src/services/commonServices';
+import { startApp } from '../src/startApp';
+import { createBrowserAlbum } from './standIns/browserAlbum';
+import { createBrowserDatabaseFile } from './standIns/browserDatabaseFile';
+
+const parameters = new URLSearchParams(window.location.search);
+
+// The default on a phone: hides the tabs that are not focused.
+enableScreens();
+
+startApp({
+    ...createCommonServices(),
+    databaseFile: createBrowserDatabaseFile({ loadsSample: parameters.has('sample') }),
+    album: createBrowserAlbum(parameters.get('album')),
+});

@@ -1,0 +1,5 @@
+import { expoAlbum } from './src/services/album/expoAlbum';
+import { createCommonServices } from './src/services/commonServices';
+import { startApp } from './src/startApp';
+
+startApp({ ...createCommonServices(), album: expoAlbum });

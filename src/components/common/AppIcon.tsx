@@ -1,0 +1,14 @@
+import { MaterialDesignIcons, type MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface AppIconProps {
+    name: IconName;
+    color: string;
+    size?: number;
+}
+
+/** Decorative: the control around it carries the accessible name. */
+export function AppIcon({ name, color, size = 24 }: AppIconProps) {
+    return <MaterialDesignIcons name={name} color={color} size={size} aria-hidden />;
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE, useColors } from '../../styles/theme';
+import { AppText } from './AppText';
+
+interface FieldProps {
+    label: string;
+    hint?: string;
+    error?: string;
+    children: ReactNode;
+}
+
+/** A labelled form control, with its error or hint beneath it. */
+export function Field({ label, hint, error, children }: FieldProps) {
+    const colors = useColors();
+    return (
+        <View style={styles.field}>
+            <AppText variant="label">{label}</AppText>
+            {children}
+            {error !== undefined && (
+                <AppText variant="smallLabel" role="alert" color={colors.dangerText}>
+                    {error}
+                </AppText>
+            )}
+            {hint !== undefined && (
+                <AppText variant="caption" isMuted>
+                    {hint}
+                </AppText>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { gap: SPACE.sm },
+});

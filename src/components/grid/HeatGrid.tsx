@@ -1,0 +1,66 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatPitchCount } from '../../domain/format';
+import type { Pitch } from '../../domain/pitch';
+import { computeHeatMap, type HeatCell } from '../../domain/statistics/heatMap';
+import { describeZone } from '../../domain/zones';
+import { SPACE, useColors } from '../../styles/theme';
+import { AppText, Row } from '../common';
+import { useCellStyle } from './cellStyles';
+import { ZoneGrid } from './ZoneGrid';
+
+interface HeatGridProps {
+    pitches: readonly Pitch[];
+    /** Figures get the ids `<prefix>-<zone>-count` and `<prefix>-<zone>-pct`. */
+    testIDPrefix: string;
+}
+
+export function HeatGrid({ pitches, testIDPrefix }: HeatGridProps) {
+    const colors = useColors();
+    const { getCell, maxPercent } = computeHeatMap(pitches);
+    return (
+        <View style={styles.container}>
+            <ZoneGrid
+                style={styles.grid}
+                renderCell={(zone) => <HeatGridCell {...getCell(zone)} testID={`${testIDPrefix}-${zone}`} />}
+            />
+            <Row wraps accessible style={styles.legend}>
+                <AppText variant="caption" isMuted>
+                    Share of pitches: 0%
+                </AppText>
+                <View style={[styles.scale, { borderColor: colors.zoneLine }]}>
+                    {colors.heat.map(({ fill }) => (
+                        <View key={fill} style={[styles.swatch, { backgroundColor: fill }]} />
+                    ))}
+                </View>
+                <AppText variant="caption" isMuted>
+                    {maxPercent}
+                </AppText>
+            </Row>
+        </View>
+    );
+}
+
+const HeatGridCell = memo(function HeatGridCell({ zone, count, percent, level, testID }: HeatCell & { testID: string }) {
+    const shade = useColors().heat[level];
+    const cellStyle = useCellStyle(zone);
+    const label = `${describeZone(zone)}: ${formatPitchCount(count)}, ${percent}`;
+    return (
+        <View accessible role="img" aria-label={label} style={[cellStyle, { backgroundColor: shade?.fill }]}>
+            <AppText variant="title" color={shade?.text} fitsBox testID={`${testID}-count`}>
+                {count}
+            </AppText>
+            <AppText variant="caption" color={shade?.text} fitsBox testID={`${testID}-pct`}>
+                {percent}
+            </AppText>
+        </View>
+    );
+});
+
+const styles = StyleSheet.create({
+    container: { gap: SPACE.sm },
+    grid: { width: '100%', aspectRatio: 1.08 },
+    legend: { justifyContent: 'center' },
+    scale: { flexDirection: 'row', borderWidth: 1 },
+    swatch: { width: 18, height: 12 },
+});

@@ -1,0 +1,3 @@
+export { useCellStyle } from './cellStyles';
+export { HeatGrid } from './HeatGrid';
+export { ZoneGrid } from './ZoneGrid';

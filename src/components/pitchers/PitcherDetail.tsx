@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import type { Pitcher } from '../../domain/pitcher';
+import { ActionButton, AppText, Card, Row } from '../common';
+import { StoredSessions } from './StoredSessions';
+import { usePitcherActions } from './usePitcherActions';
+
+interface PitcherDetailProps {
+    pitcher: Pitcher;
+}
+
+export function PitcherDetail({ pitcher }: PitcherDetailProps) {
+    const { openEditForm, confirmDeletion } = usePitcherActions(pitcher);
+    return (
+        <Card>
+            {pitcher.notes !== null && <AppText isMuted>{pitcher.notes}</AppText>}
+            <ActionButton
+                text="New session"
+                icon="baseball"
+                onPress={() => router.push(`/pitcher/${pitcher.id}/new-session`)}
+                testID="new-session"
+            />
+            <StoredSessions pitcherId={pitcher.id} />
+            <Row wraps style={styles.actions}>
+                <ActionButton mode="text" text="Edit pitcher" icon="pencil-outline" onPress={openEditForm} testID="edit-pitcher" />
+                <ActionButton
+                    mode="text"
+                    text="Delete"
+                    icon="delete-outline"
+                    isDestructive
+                    onPress={confirmDeletion}
+                    testID="delete-pitcher"
+                />
+            </Row>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    actions: { justifyContent: 'space-between' },
+});

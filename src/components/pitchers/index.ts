@@ -1,0 +1,2 @@
+export { PitcherFormScreen } from './PitcherFormScreen';
+export { PitchersScreen } from './PitchersScreen';

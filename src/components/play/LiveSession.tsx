@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import type { Pitcher } from '../../domain/pitcher';
+import type { Session } from '../../domain/session';
+import { SPACE } from '../../styles/theme';
+import { Fill, Row } from '../common';
+import { LastPitchRow } from './LastPitchRow';
+import { LiveSessionEffects } from './LiveSessionEffects';
+import { Pad } from './Pad';
+import { Scoreboard } from './Scoreboard';
+import { StrikeToggle } from './StrikeToggle';
+import { TypeButtons } from './TypeButtons';
+
+interface LiveSessionProps {
+    pitcher: Pitcher;
+    session: Session;
+}
+
+/** Each part selects its own state, so a pitch re-renders only what it changed. */
+export function LiveSession({ pitcher, session }: LiveSessionProps) {
+    return (
+        <Fill testID="live-session">
+            <LiveSessionEffects /> <Scoreboard pitcher={pitcher} session={session} />
+            <View style={styles.controls}>
+                <LastPitchRow />
+                <TypeButtons />
+                <Pad />
+                <Row>
+                    <StrikeToggle />
+                </Row>
+            </View>
+        </Fill>
+    );
+}
+
+const styles = StyleSheet.create({
+    controls: { flex: 1, gap: 6, paddingVertical: 6, paddingHorizontal: SPACE.sm },
+});

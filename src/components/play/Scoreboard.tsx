@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Pitcher } from '../../domain/pitcher';
+import { describeSession, type Session } from '../../domain/session';
+import { useEndSession } from '../../hooks/useEndSession';
+import { selectRunningTotals } from '../../state/charting/chartingSelectors';
+import { useAppSelector } from '../../state/hooks';
+import { SCOREBOARD, SPACE } from '../../styles/theme';
+import { AppText, Fill, Row, ScoreboardFigure } from '../common';
+import { ScoreboardButton } from './ScoreboardButton';
+
+/** A longer name is set smaller and may take two lines. */
+const MAX_SINGLE_LINE_NAME_LENGTH = 16;
+
+interface ScoreboardProps {
+    pitcher: Pitcher;
+    session: Session;
+}
+
+export function Scoreboard({ pitcher, session }: ScoreboardProps) {
+    const insets = useSafeAreaInsets();
+    const endSession = useEndSession();
+    const isLongName = pitcher.name.length > MAX_SINGLE_LINE_NAME_LENGTH;
+
+    return (
+        <View style={[styles.scoreboard, { paddingTop: insets.top }]}>
+            <Row style={styles.titleRow}>
+                <Fill>
+                    <AppText
+                        variant="heading"
+                        role="heading"
+                        color={SCOREBOARD.chalk}
+                        fitsBox
+                        numberOfLines={isLongName ? 2 : 1}
+                        style={isLongName && styles.longName}
+                        testID="live-pitcher"
+                    >
+                        {pitcher.name}
+                    </AppText>
+                    <AppText variant="caption" color={SCOREBOARD.dimChalk} fitsBox testID="live-session-details">
+                        {describeSession(session)}
+                    </AppText>
+                </Fill>
+                <ScoreboardButton text="End session" onPress={endSession} testID="end-session" />
+            </Row>
+            <Row style={styles.figureRow}>
+                <RunningTotals />
+            </Row>
+        </View>
+    );
+}
+
+function RunningTotals() {
+    const { pitchCount, strikeCount, strikePercent } = useAppSelector(selectRunningTotals);
+    return (
+        <>
+            <ScoreboardFigure label="Pitches" value={pitchCount} testID="total-pitches" />
+            <ScoreboardFigure label="Strikes" value={strikeCount} testID="total-strikes" />
+            <ScoreboardFigure label="Strike %" value={strikePercent} isPercent testID="total-strike-pct" />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    scoreboard: { backgroundColor: SCOREBOARD.navy },
+    titleRow: { height: 56, paddingLeft: SPACE.md, paddingRight: SPACE.sm },
+    longName: { fontSize: 14, lineHeight: 16 },
+    figureRow: { height: 54, alignItems: 'flex-start', gap: 0, paddingHorizontal: SPACE.sm },
+});

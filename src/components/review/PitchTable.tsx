@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { PITCH_NAMES } from '../../domain/pitchTypes';
+import type { TypeTable } from '../../domain/statistics/figures';
+import { createThemedStyles, SPACE } from '../../styles/theme';
+import { AppText, PitchDot, Row } from '../common';
+
+interface PitchTableProps {
+    table: TypeTable;
+    /** Rows get the ids `<prefix>-<type>`. */
+    testIDPrefix: string;
+}
+
+export function PitchTable({ table: { columns, rows }, testIDPrefix }: PitchTableProps) {
+    const styles = useStyles();
+    return (
+        <View>
+            <View style={styles.header} aria-hidden>
+                <AppText variant="caption" isMuted fitsBox style={styles.name}>
+                    Pitch
+                </AppText>
+                {columns.map((column) => (
+                    <AppText key={column} variant="caption" isMuted fitsBox style={styles.value}>
+                        {column}
+                    </AppText>
+                ))}
+            </View>
+            {rows.map(({ type, values }) => (
+                <View
+                    key={type}
+                    accessible
+                    role="group"
+                    aria-label={[PITCH_NAMES[type], ...values.map((value, index) => `${columns[index]} ${value}`)].join(', ')}
+                    style={styles.row}
+                    testID={`${testIDPrefix}-${type}`}
+                >
+                    <Row style={styles.name}>
+                        <PitchDot type={type} />
+                        <AppText variant="label" fitsBox>
+                            {type}
+                        </AppText>
+                    </Row>
+                    {values.map((value, index) => (
+                        <AppText key={columns[index]} fitsBox style={styles.value}>
+                            {value}
+                        </AppText>
+                    ))}
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const useStyles = createThemedStyles((colors) =>
+    StyleSheet.create({
+        header: { flexDirection: 'row', paddingBottom: SPACE.xs },
+        row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6, borderTopWidth: 1, borderColor: colors.divider },
+        name: { flex: 1.35 },
+        value: { flex: 1, textAlign: 'right' },
+    })
+);

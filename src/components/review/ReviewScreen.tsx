@@ -1,0 +1,40 @@
+import type { ComponentType } from 'react';
+import type { OutingReview } from '../../domain/outing';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { showTab } from '../../navigation';
+import { selectShownReview } from '../../state/review/reviewSelectors';
+import { EmptyState, Screen } from '../common';
+import { OlderSessionBanner } from './OlderSessionBanner';
+
+export interface ReviewProps {
+    review: OutingReview;
+}
+
+interface ReviewScreenProps {
+    title: string;
+    Content: ComponentType<ReviewProps>;
+}
+
+/** The frame that Zone and Summary share. */
+export function ReviewScreen({ title, Content }: ReviewScreenProps) {
+    const review = useFocusedSelector(selectShownReview);
+    return (
+        <Screen title={title}>
+            {review && review.outing !== review.defaultOuting && (
+                <OlderSessionBanner defaultSession={review.defaultOuting.session} />
+            )}
+            {review ? <Content review={review} /> : <NoPitches message="Chart a session, and it shows up here." />}
+        </Screen>
+    );
+}
+
+export function NoPitches({ message }: { message: string }) {
+    return (
+        <EmptyState
+            icon="view-grid-outline"
+            title="No pitches recorded yet"
+            message={message}
+            action={{ text: 'Go to Play Ball', onPress: () => showTab('play') }}
+        />
+    );
+}

@@ -1,0 +1,47 @@
+import { useLocalSearchParams } from 'expo-router';
+import * as z from 'zod/mini';
+import { toIsoDate } from '../../domain/calendar';
+import { sessionDetailsSchema } from '../../domain/fields';
+import { SESSION_KIND_NAMES, SESSION_KINDS } from '../../domain/session';
+import { useForm } from '../../hooks/useForm';
+import { useServices } from '../../hooks/useServices';
+import { useStartSession } from '../../hooks/useStartSession';
+import { returnToTab } from '../../navigation';
+import { useAppSelector } from '../../state/hooks';
+import { selectPitcher } from '../../state/pitchers/pitcherSelectors';
+import { AppText, ChoiceGroup, DateField, FormScreen, NotFoundScreen } from '../common';
+import { CommentField } from './CommentField';
+
+const newSessionSchema = z.extend(sessionDetailsSchema, { kind: z.enum(SESSION_KINDS) });
+
+const KIND_CHOICES = SESSION_KINDS.map((kind) => ({ value: kind, text: SESSION_KIND_NAMES[kind], testID: `kind-${kind}` }));
+
+export function NewSessionScreen() {
+    const { id } = useLocalSearchParams<{ id: string }>();
+    const pitcher = useAppSelector((state) => selectPitcher(state, id));
+    const { getCurrentTime } = useServices();
+    const startSession = useStartSession();
+    const form = useForm(newSessionSchema, { kind: 'game', comment: null, date: toIsoDate(getCurrentTime()) });
+    const { values, errors, setValue } = form;
+
+    if (!pitcher) return <NotFoundScreen />;
+    return (
+        <FormScreen
+            title="New session"
+            form={form}
+            onSave={(setup) => startSession(pitcher.id, setup)}
+            onSaved={() => returnToTab('play')}
+        >
+            <AppText variant="title">{pitcher.name}</AppText>
+            <ChoiceGroup
+                label="Kind"
+                choices={KIND_CHOICES}
+                value={values.kind}
+                onChange={(kind) => setValue('kind', kind)}
+                fillsRow
+            />
+            <DateField value={values.date} onChange={(date) => setValue('date', date)} />
+            <CommentField value={values.comment} error={errors.comment} onChange={(comment) => setValue('comment', comment)} />
+        </FormScreen>
+    );
+}

@@ -1,0 +1,2 @@
+export { EditSessionScreen } from './EditSessionScreen';
+export { NewSessionScreen } from './NewSessionScreen';

@@ -1,0 +1,39 @@
+import { DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { DARK_THEME, LIGHT_THEME } from '../../styles/theme';
+import { ConfirmationProvider } from './ConfirmationProvider';
+import { RepeatTapBlocker } from './RepeatTapBlocker';
+
+interface AppFrameProps {
+    children: ReactNode;
+}
+
+/** The providers that need no stored data, so that error screens can use them too. */
+export function AppFrame({ children }: AppFrameProps) {
+    const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+    const navigationTheme = useMemo(
+        () => ({ ...DefaultTheme, dark: theme.dark, colors: { ...DefaultTheme.colors, background: theme.colors.background } }),
+        [theme]
+    );
+
+    return (
+        <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.background }]}>
+            <StatusBar style="light" />
+            <RepeatTapBlocker>
+                <PaperProvider theme={theme}>
+                    <ThemeProvider value={navigationTheme}>
+                        <ConfirmationProvider>{children}</ConfirmationProvider>
+                    </ThemeProvider>
+                </PaperProvider>
+            </RepeatTapBlocker>
+        </GestureHandlerRootView>
+    );
+}
+
+const styles = StyleSheet.create({
+    root: { flex: 1 },
+});

@@ -1,0 +1,3 @@
+export { LastTabRedirect } from './LastTabRedirect';
+export { RootLayout } from './RootLayout';
+export { TabsLayout } from './TabsLayout';

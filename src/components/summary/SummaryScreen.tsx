@@ -1,0 +1,31 @@
+import { memo, useEffect, useRef } from 'react';
+import type { ScrollView, View } from 'react-native';
+import { buildTypeTable } from '../../domain/statistics/totals';
+import { Card, ScrollColumn } from '../common';
+import { PitchTable, ReviewScreen, SnapshotActions, SnapshotArea, type ReviewProps } from '../review';
+import { ComparisonCard } from './ComparisonCard';
+import { SummaryHeading } from './SummaryHeading';
+
+export function SummaryScreen() {
+    return <ReviewScreen title="Summary" Content={SummaryContent} />;
+}
+
+const SummaryContent = memo(function SummaryContent({ review }: ReviewProps) {
+    const { outing } = review;
+    const snapshotRef = useRef<View>(null);
+    const scrollRef = useRef<ScrollView>(null);
+    useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [outing.session.id]);
+
+    return (
+        <ScrollColumn ref={scrollRef}>
+            <SnapshotArea viewRef={snapshotRef}>
+                <SummaryHeading review={review} />
+                <Card>
+                    <PitchTable table={buildTypeTable(outing)} testIDPrefix="type-row" />
+                </Card>
+                <ComparisonCard review={review} />
+            </SnapshotArea>
+            <SnapshotActions viewRef={snapshotRef} testIDName="snapshot" />
+        </ScrollColumn>
+    );
+});

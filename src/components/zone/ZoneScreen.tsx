@@ -1,0 +1,44 @@
+import { memo, useRef, useState } from 'react';
+import type { View } from 'react-native';
+import { formatPitchCount, joinDetails } from '../../domain/format';
+import { PITCH_NAMES, PITCH_TYPES } from '../../domain/pitchTypes';
+import { describeSession } from '../../domain/session';
+import { computeTotals, filterByType, type TypeFilter } from '../../domain/statistics/totals';
+import { SCOREBOARD } from '../../styles/theme';
+import { AppText, ChoiceGroup, ScrollColumn, type Choice } from '../common';
+import { HeatGrid } from '../grid';
+import { NoPitches, ReviewScreen, SessionHeading, SnapshotActions, SnapshotArea, type ReviewProps } from '../review';
+
+export function ZoneScreen() {
+    return <ReviewScreen title="Zone" Content={ZoneContent} />;
+}
+
+const ZoneContent = memo(function ZoneContent({ review }: ReviewProps) {
+    const { pitcher, outing } = review;
+    const snapshotRef = useRef<View>(null);
+    const [filter, setFilter] = useState<TypeFilter>('all');
+    if (outing.pitches.length === 0) return <NoPitches message={joinDetails(pitcher.name, describeSession(outing.session))} />;
+
+    const filterChoices: Choice<TypeFilter>[] = [
+        { value: 'all', text: 'All', testID: 'filter-all' },
+        ...PITCH_TYPES.map((type) => ({ value: type, text: type, label: PITCH_NAMES[type], testID: `filter-${type}` })),
+    ];
+    const pitches = filterByType(outing.pitches, filter);
+    const filterName = filter === 'all' ? 'All types' : PITCH_NAMES[filter];
+    const strikeShare = pitches.length > 0 && `${computeTotals(pitches).strikePercent} strikes`;
+
+    return (
+        <ScrollColumn>
+            <ChoiceGroup label="Pitch type" choices={filterChoices} value={filter} onChange={setFilter} hidesLabel fillsRow />
+            <SnapshotArea viewRef={snapshotRef}>
+                <SessionHeading review={review}>
+                    <AppText variant="label" color={SCOREBOARD.amber}>
+                        {joinDetails(filterName, formatPitchCount(pitches.length), strikeShare)}
+                    </AppText>
+                </SessionHeading>
+                <HeatGrid pitches={pitches} testIDPrefix="cell" />
+            </SnapshotArea>
+            <SnapshotActions viewRef={snapshotRef} testIDName="zone-snapshot" />
+        </ScrollColumn>
+    );
+});

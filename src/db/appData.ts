@@ -1,0 +1,21 @@
+import type { AppData, Metadata } from '../domain/appData';
+import type { Tables } from './database';
+
+export async function readMetadata(tables: Tables): Promise<Metadata> {
+    return {
+        pitchers: await tables.pitchers.list(),
+        sessions: await tables.sessions.list(),
+        appState: await tables.appState.read(),
+    };
+}
+
+export async function readAppData(tables: Tables): Promise<AppData> {
+    return { ...(await readMetadata(tables)), pitches: await tables.pitches.list() };
+}
+
+export async function insertAppData(tables: Tables, data: AppData): Promise<void> {
+    await tables.pitchers.insert(data.pitchers);
+    await tables.sessions.insert(data.sessions);
+    await tables.pitches.insert(data.pitches);
+    await tables.appState.update(data.appState);
+}

@@ -1,0 +1,38 @@
+import type { AppState } from '../domain/appState';
+import type { NewPitch, Pitch } from '../domain/pitch';
+import type { Pitcher } from '../domain/pitcher';
+import type { Session } from '../domain/session';
+
+export interface Collection<Row> {
+    list(): Promise<Row[]>;
+    insert(rows: readonly Row[]): Promise<void>;
+    update(id: string, changes: Partial<Row>): Promise<void>;
+    /** Also removes the rows that belong to this one. */
+    remove(id: string): Promise<void>;
+}
+
+export interface SingleRow<Row> {
+    read(): Promise<Row>;
+    update(changes: Partial<Row>): Promise<void>;
+}
+
+interface PitchCollection extends Omit<Collection<Pitch>, 'remove'> {
+    /** Stores the pitch with the next `seq`. Rejects unless its session is active. */
+    append(pitch: NewPitch): Promise<void>;
+    /** Does nothing if the session is complete or has no pitches. */
+    removeLast(sessionId: string): Promise<void>;
+}
+
+/** Inserts reject a sixth pitcher, a pitcher's sixth session and a second active session. */
+export interface Tables {
+    pitchers: Collection<Pitcher>;
+    sessions: Collection<Session>;
+    pitches: PitchCollection;
+    appState: SingleRow<AppState>;
+}
+
+/** Calls run one at a time, in call order. A call on a table is its own transaction. */
+export interface Database extends Tables {
+    /** Commits all of `operation` or none of it. It must use its `tables` argument: a call on the database would deadlock. */
+    runTransaction<Result>(operation: (tables: Tables) => Promise<Result>): Promise<Result>;
+}

@@ -1,0 +1,52 @@
+import type { AppState } from '../../domain/appState';
+import type { Pitch } from '../../domain/pitch';
+import type { Pitcher } from '../../domain/pitcher';
+import type { Session } from '../../domain/session';
+import type { TableDefinition } from './table';
+
+export const PITCHERS: TableDefinition<Pitcher> = {
+    name: 'pitchers',
+    columns: {
+        id: 'scalar',
+        name: 'scalar',
+        throws: 'scalar',
+        sport: 'scalar',
+        level: 'scalar',
+        notes: 'scalar',
+        createdAt: 'scalar',
+    },
+};
+
+export const SESSIONS: TableDefinition<Session> = {
+    name: 'sessions',
+    columns: {
+        id: 'scalar',
+        pitcherId: 'scalar',
+        kind: 'scalar',
+        comment: 'scalar',
+        date: 'scalar',
+        status: 'scalar',
+        startedAt: 'scalar',
+        endedAt: 'scalar',
+        stalePromptAt: 'scalar',
+    },
+};
+
+export const PITCHES: TableDefinition<Pitch> = {
+    name: 'pitches',
+    columns: {
+        id: 'scalar',
+        sessionId: 'scalar',
+        seq: 'scalar',
+        type: 'scalar',
+        zone: 'scalar',
+        isStrike: 'boolean',
+        recordedAt: 'scalar',
+    },
+    orderBy: 'sessionId, seq',
+};
+
+export const APP_STATE: TableDefinition<AppState> = {
+    name: 'appState',
+    columns: { currentPitcherId: 'scalar', activeSessionId: 'scalar', lastTab: 'scalar', selectedType: 'scalar' },
+};

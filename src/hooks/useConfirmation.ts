@@ -1,0 +1,19 @@
+import { createContext } from 'react';
+import { useRequiredContext } from './useRequiredContext';
+
+export interface ConfirmationRequest {
+    title: string;
+    message: string;
+    confirmText: string;
+    cancelText?: string;
+    isDestructive?: boolean;
+}
+
+/** Resolves to false on Cancel, on a tap outside the dialog and on Android's back button. */
+export type RequestConfirmation = (request: ConfirmationRequest) => Promise<boolean>;
+
+export const ConfirmationContext = createContext<RequestConfirmation | null>(null);
+
+export function useConfirmation(): RequestConfirmation {
+    return useRequiredContext(ConfirmationContext, 'ConfirmationContext');
+}

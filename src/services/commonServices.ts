@@ -1,0 +1,16 @@
+import { randomUUID } from 'expo-crypto';
+import { DATABASE_FILE_NAME, openExpoConnection } from '../db/sqlite/expoConnection';
+import { viewShotCapture } from './capture/viewShotCapture';
+import type { Services } from './services';
+import { createExpoSoundPlayer } from './sound/expoSoundPlayer';
+
+/** The services that every entry point uses unchanged. */
+export function createCommonServices() {
+    return {
+        databaseFile: { open: () => openExpoConnection(DATABASE_FILE_NAME) },
+        sound: createExpoSoundPlayer(),
+        capture: viewShotCapture,
+        createId: randomUUID,
+        getCurrentTime: () => new Date(),
+    } satisfies Partial<Services>;
+}

@@ -1,0 +1,35 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Outing } from '../../domain/outing';
+import { findSessionOverLimit } from '../../domain/session';
+import { selectPitcher } from '../pitchers/pitcherSelectors';
+import type { RootState } from '../store';
+
+const EMPTY_LIST: readonly never[] = [];
+
+/** Newest first. */
+export const selectOutings = createSelector(
+    [(state: RootState) => state.sessions, (state: RootState) => state.pitches],
+    (sessions, pitches): Outing[] => sessions.map((session) => ({ session, pitches: pitches[session.id] ?? EMPTY_LIST }))
+);
+
+export const selectOuting = (state: RootState, sessionId: string | null) =>
+    selectOutings(state).find(({ session }) => session.id === sessionId);
+
+export const selectPitcherOutings = createSelector(
+    [selectOutings, (_state: RootState, pitcherId: string | null | undefined) => pitcherId],
+    (outings, pitcherId) => outings.filter(({ session }) => session.pitcherId === pitcherId)
+);
+
+export const selectActiveOuting = (state: RootState) => selectOuting(state, state.appState.activeSessionId);
+
+export const selectActiveSession = (state: RootState) => selectActiveOuting(state)?.session;
+
+export const selectActivePitcher = (state: RootState) => selectPitcher(state, selectActiveSession(state)?.pitcherId);
+
+/** The session that a new one for this pitcher removes. An empty active session is discarded first, so it is not counted. */
+export function selectSessionOverLimit(state: RootState, pitcherId: string) {
+    const keptOutings = selectPitcherOutings(state, pitcherId).filter(
+        ({ session, pitches }) => session.status === 'complete' || pitches.length > 0
+    );
+    return findSessionOverLimit(keptOutings.map(({ session }) => session));
+}
