@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+import { openNodeConnection } from './nodeConnection';
+
+function createRecordingPlayer() {
+    const played = [];
+    return { played, preload: async () => undefined, play: async (name) => void played.push(name) };
+}
+
+function createAlbum() {
+    const album = {
+        permission: 'granted',
+        isFull: false,
+        savedUris: [],
+        settingsOpenCount: 0,
+        requestPermission: async () => album.permission,
+        async save(uri) {
+            if (album.isFull) throw new Error('Simulated storage failure');
+            album.savedUris.push(uri);
+        },
+        openPermissionSettings: async () => void album.settingsOpenCount++,
+    };
+    return album;
+}
+
+/** Services that record their calls, on an in-memory SQLite. The clock starts on Monday 2027-01-11 and advances 1 ms a read. */
+export function createTestServices(connection = openNodeConnection()) {
+    let timestamp = new Date(2027, 0, 11, 18).getTime();
+    return {
+        connection,
+        databaseFile: { open: async () => connection },
+        sound: createRecordingPlayer(),
+        capture: { captureImage: (_viewRef, consumeImage) => consumeImage('file:///capture.png') },
+        album: createAlbum(),
+        createId: randomUUID,
+        getCurrentTime: () => new Date(timestamp++),
+        setCurrentTime: (date) => void (timestamp = date.getTime()),
+    };
+}
