@@ -31,6 +31,7 @@ module.exports = defineConfig({
     webServer: { command: `npx sirv dist/preview --single --quiet --host 127.0.0.1 --port ${PORT}`, port: PORT },
     projects: [
         { name: 'browser', testDir: 'test/browser' },
+        { name: 'screenshots', testDir: 'scripts', testMatch: 'screenshots.js' },
         { name: 'bench', testDir: 'bench', testMatch: '*.bench.js', timeout: 1_200_000 },
     ],
 });

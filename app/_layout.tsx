@@ -1,1 +1,1 @@
-export { RootLayout as default } from '../src/components/shell';
+export { RootLayout as default, CrashScreen as ErrorBoundary } from '../src/components/shell';

@@ -3,6 +3,7 @@ import { enableScreens } from 'react-native-screens';
 import { createCommonServices } from '../src/services/commonServices';
 import { startApp } from '../src/startApp';
 import { createBrowserAlbum } from './standIns/browserAlbum';
+import { createBrowserAnnouncer } from './standIns/browserAnnouncer';
 import { createBrowserDatabaseFile } from './standIns/browserDatabaseFile';
 
 const parameters = new URLSearchParams(window.location.search);
@@ -14,4 +15,5 @@ startApp({
     ...createCommonServices(),
     databaseFile: createBrowserDatabaseFile({ loadsSample: parameters.has('sample') }),
     album: createBrowserAlbum(parameters.get('album')),
+    announceText: createBrowserAnnouncer(),
 });

@@ -5,6 +5,7 @@ import type { Pitch } from '../../src/domain/pitch';
 import type { PitcherDetails } from '../../src/domain/pitcher';
 import type { PitchType } from '../../src/domain/pitchTypes';
 import type { Session, SessionKind } from '../../src/domain/session';
+import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { isInStrikeZone, type Zone } from '../../src/domain/zones';
 import { createRandom, type Random } from './random';
 
@@ -31,7 +32,13 @@ function generatePitch(random: Random, session: Session, seq: number): Pitch {
 
 export function generateAppData(profiles: PitcherProfile[], now: Date, seed: number): AppData {
     const random = createRandom(seed);
-    const data: AppData = { pitchers: [], sessions: [], pitches: [], appState: { ...INITIAL_APP_STATE } };
+    const data: AppData = {
+        pitchers: [],
+        sessions: [],
+        pitches: [],
+        settings: DEFAULT_SETTINGS,
+        appState: { ...INITIAL_APP_STATE },
+    };
     for (const { details, outings } of profiles) {
         const pitcher = { ...details, id: random.nextId(), createdAt: now.toISOString() };
         data.pitchers.push(pitcher);

@@ -5,6 +5,7 @@ export async function readMetadata(tables: Tables): Promise<Metadata> {
     return {
         pitchers: await tables.pitchers.list(),
         sessions: await tables.sessions.list(),
+        settings: await tables.settings.read(),
         appState: await tables.appState.read(),
     };
 }
@@ -17,5 +18,6 @@ export async function insertAppData(tables: Tables, data: AppData): Promise<void
     await tables.pitchers.insert(data.pitchers);
     await tables.sessions.insert(data.sessions);
     await tables.pitches.insert(data.pitches);
+    await tables.settings.update(data.settings);
     await tables.appState.update(data.appState);
 }

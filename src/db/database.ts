@@ -2,6 +2,7 @@ import type { AppState } from '../domain/appState';
 import type { NewPitch, Pitch } from '../domain/pitch';
 import type { Pitcher } from '../domain/pitcher';
 import type { Session } from '../domain/session';
+import type { Settings } from '../domain/settings';
 
 export interface Collection<Row> {
     list(): Promise<Row[]>;
@@ -28,6 +29,7 @@ export interface Tables {
     pitchers: Collection<Pitcher>;
     sessions: Collection<Session>;
     pitches: PitchCollection;
+    settings: SingleRow<Settings>;
     appState: SingleRow<AppState>;
 }
 

@@ -1,6 +1,6 @@
 import type { IsoDateTime } from './calendar';
 import { joinDetails } from './format';
-import type { PitchType } from './pitchTypes';
+import { PITCH_NAMES, type PitchType } from './pitchTypes';
 import { ZONE_CELLS, type Zone } from './zones';
 
 /** A pitch before the database has numbered it. */
@@ -28,4 +28,8 @@ export function getResult({ isStrike }: Pick<Pitch, 'isStrike'>): PitchResult {
 /** Example: "#14 · CB · low right · Ball". */
 export function describePitch(pitch: Pitch): string {
     return joinDetails(`#${pitch.seq}`, pitch.type, ZONE_CELLS[pitch.zone].name, RESULT_NAMES[getResult(pitch)]);
+}
+
+export function describePitchAloud(pitch: Pitch): string {
+    return `${RESULT_NAMES[getResult(pitch)]}. ${PITCH_NAMES[pitch.type]}, ${ZONE_CELLS[pitch.zone].name}. Pitch ${pitch.seq}.`;
 }

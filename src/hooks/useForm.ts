@@ -6,6 +6,9 @@ export interface Form<Values, Output> {
     /** By field. Empty until the first `validate`, then updated on every change. */
     errors: Partial<Record<keyof Values, string>>;
     isDirty: boolean;
+    /** Set once what the form edits has been saved or deleted, which closes its screen. */
+    isComplete: boolean;
+    markComplete(): void;
     setValue<Field extends keyof Values>(field: Field, value: Values[Field]): void;
     /** Returns the parsed values, or undefined if a field is invalid. */
     validate(): Output | undefined;
@@ -19,6 +22,7 @@ export function useForm<Schema extends z.ZodMiniType<object, object>>(
     const [initialValues] = useState(defaultValues);
     const [values, setValues] = useState(defaultValues);
     const [showsErrors, setShowsErrors] = useState(false);
+    const [isComplete, setIsComplete] = useState(false);
 
     const result = schema.safeParse(values);
     const errors: Partial<Record<keyof Values, string>> = {};
@@ -30,6 +34,8 @@ export function useForm<Schema extends z.ZodMiniType<object, object>>(
         values,
         errors,
         isDirty: JSON.stringify(values) !== JSON.stringify(initialValues),
+        isComplete,
+        markComplete: () => setIsComplete(true),
         setValue: (field, value) => setValues((current) => ({ ...current, [field]: value })),
         validate() {
             setShowsErrors(true);

@@ -1,6 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { DATABASE_FILE_NAME, openExpoConnection } from '../db/sqlite/expoConnection';
 import { viewShotCapture } from './capture/viewShotCapture';
+import { expoDisplay } from './display/expoDisplay';
+import { expoHaptics } from './haptics/expoHaptics';
 import type { Services } from './services';
 import { createExpoSoundPlayer } from './sound/expoSoundPlayer';
 
@@ -9,6 +11,8 @@ export function createCommonServices() {
     return {
         databaseFile: { open: () => openExpoConnection(DATABASE_FILE_NAME) },
         sound: createExpoSoundPlayer(),
+        haptics: expoHaptics,
+        display: expoDisplay,
         capture: viewShotCapture,
         createId: randomUUID,
         getCurrentTime: () => new Date(),

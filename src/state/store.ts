@@ -10,6 +10,7 @@ import { pitchersSlice } from './pitchers/pitchersSlice';
 import { pitchesSlice } from './pitches/pitchesSlice';
 import { reviewSlice } from './review/reviewSlice';
 import { sessionsSlice } from './sessions/sessionsSlice';
+import { settingsSlice } from './settings/settingsSlice';
 import { toastSlice } from './toast/toastSlice';
 
 const rootReducer = combineReducers({
@@ -19,6 +20,7 @@ const rootReducer = combineReducers({
     pitches: pitchesSlice.reducer,
     review: reviewSlice.reducer,
     sessions: sessionsSlice.reducer,
+    settings: settingsSlice.reducer,
     toast: toastSlice.reducer,
 });
 

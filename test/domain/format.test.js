@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { formatDate, parseIsoDate, toIsoDate } from '../../src/domain/calendar';
+import { formatDate, listMonthWeeks, parseIsoDate, toIsoDate } from '../../src/domain/calendar';
 import { formatPercent } from '../../src/domain/format';
 import { getInitials } from '../../src/domain/pitcher';
 
@@ -41,4 +41,10 @@ test.each([
     ['😀', '😀'],
 ])('the initials of %s are %s', (name, expected) => {
     expect(getInitials(name)).toBe(expected);
+});
+
+test('a month is laid out in weeks from Sunday', () => {
+    const weeks = listMonthWeeks('2027-01-31');
+    expect(weeks[0]).toEqual([null, null, null, null, null, '2027-01-01', '2027-01-02']);
+    expect(weeks[5]).toEqual(['2027-01-31', null, null, null, null, null, null]);
 });

@@ -2,6 +2,7 @@ import { createSerialQueue } from '../../src/db/serialQueue';
 import { INITIAL_APP_STATE } from '../../src/domain/appState';
 import { MAX_PITCHERS } from '../../src/domain/pitcher';
 import { MAX_SESSIONS_PER_PITCHER } from '../../src/domain/session';
+import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 
 const hasRow = (rows, id) => rows.some((row) => row.id === id);
 
@@ -61,13 +62,14 @@ function createTables(data) {
                 if (isActive(sessionId)) await pitches.remove(listPitches(sessionId).at(-1)?.id);
             },
         },
+        settings: createSingleRow(data, 'settings'),
         appState: createSingleRow(data, 'appState'),
     };
 }
 
 /** The app's `Database` on arrays. A transaction works on a copy, which replaces the data if it succeeds. */
 export function createMemoryDatabase() {
-    let data = { pitchers: [], sessions: [], pitches: [], appState: INITIAL_APP_STATE };
+    let data = { pitchers: [], sessions: [], pitches: [], settings: DEFAULT_SETTINGS, appState: INITIAL_APP_STATE };
     const enqueue = createSerialQueue();
     const runTransaction = (operation) =>
         enqueue(async () => {

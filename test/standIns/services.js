@@ -22,15 +22,31 @@ function createAlbum() {
     return album;
 }
 
+function createDisplay() {
+    const display = {
+        isKeptAwake: false,
+        isSplashVisible: true,
+        setKeepAwake: async (isEnabled) => void (display.isKeptAwake = isEnabled),
+        allowRotation: async () => undefined,
+        hideSplashScreen: () => void (display.isSplashVisible = false),
+    };
+    return display;
+}
+
 /** Services that record their calls, on an in-memory SQLite. The clock starts on Monday 2027-01-11 and advances 1 ms a read. */
 export function createTestServices(connection = openNodeConnection()) {
     let timestamp = new Date(2027, 0, 11, 18).getTime();
+    const announcements = [];
     return {
         connection,
         databaseFile: { open: async () => connection },
         sound: createRecordingPlayer(),
         capture: { captureImage: (_viewRef, consumeImage) => consumeImage('file:///capture.png') },
         album: createAlbum(),
+        haptics: createRecordingPlayer(),
+        display: createDisplay(),
+        announcements,
+        announceText: (text) => announcements.push(text),
         createId: randomUUID,
         getCurrentTime: () => new Date(timestamp++),
         setCurrentTime: (date) => void (timestamp = date.getTime()),

@@ -1,4 +1,6 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
+import { StoreProvider } from '../../src/components/shell';
 import { ServicesContext } from '../../src/hooks/useServices';
 
 /** Lets queued writes, renders and zero-delay timers finish. */
@@ -8,7 +10,13 @@ export function advanceTime(milliseconds = 1) {
 
 /** Renders the real routes on the services of a test app. A phone always launches at "/". */
 export async function renderApp({ services }, initialUrl = '/') {
-    const wrapper = ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>;
+    const phoneSize = { width: 390, height: 844, scale: 3, fontScale: 1 };
+    Dimensions.set({ window: phoneSize, screen: phoneSize });
+    const wrapper = ({ children }) => (
+        <ServicesContext value={services}>
+            <StoreProvider>{children}</StoreProvider>
+        </ServicesContext>
+    );
     renderRouter('./app', { initialUrl, wrapper });
     await advanceTime();
     await advanceTime();

@@ -12,13 +12,11 @@ interface AppDialogProps {
     onCancel: () => void;
     cancelText?: string;
     confirm?: ActionButtonProps;
-    /** Content that scrolls by itself gets the dialog's full width and no scroll view. */
-    hasOwnScrolling?: boolean;
     children: ReactNode;
 }
 
 /** Open for as long as it is mounted. */
-export function AppDialog({ title, onCancel, cancelText = 'Cancel', confirm, hasOwnScrolling, children }: AppDialogProps) {
+export function AppDialog({ title, onCancel, cancelText = 'Cancel', confirm, children }: AppDialogProps) {
     return (
         <Portal>
             <Dialog visible onDismiss={onCancel} style={styles.dialog}>
@@ -26,13 +24,9 @@ export function AppDialog({ title, onCancel, cancelText = 'Cancel', confirm, has
                     <AppText variant="title" role="heading" style={styles.content}>
                         {title}
                     </AppText>
-                    {hasOwnScrolling ? (
-                        children
-                    ) : (
-                        <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-                            {children}
-                        </ScrollView>
-                    )}
+                    <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+                        {children}
+                    </ScrollView>
                     <Row wraps style={styles.actions}>
                         <ActionButton mode="text" text={cancelText} onPress={onCancel} testID="cancel" />
                         {confirm && <ActionButton mode="filled" testID="confirm" style={styles.confirm} {...confirm} />}

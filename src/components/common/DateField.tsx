@@ -1,15 +1,13 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
-import { formatDate, parseIsoDate, toIsoDate, type IsoDate } from '../../domain/calendar';
+import { Keyboard, StyleSheet } from 'react-native';
+import { formatDate, type IsoDate } from '../../domain/calendar';
 import { createThemedStyles, RADIUS, SIZE, SPACE, useColors } from '../../styles/theme';
 import { AppDialog } from './AppDialog';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Field } from './Field';
+import { MonthCalendar } from './MonthCalendar';
 import { Touchable } from './Touchable';
-
-registerTranslation('en', en);
 
 interface DateFieldProps {
     value: IsoDate;
@@ -26,8 +24,8 @@ export function DateField({ value, onChange }: DateFieldProps) {
         setIsOpen(true);
     }
 
-    function handleChange({ date }: { date: Date | undefined }) {
-        if (date) onChange(toIsoDate(date));
+    function selectDate(date: IsoDate) {
+        onChange(date);
         setIsOpen(false);
     }
 
@@ -38,17 +36,8 @@ export function DateField({ value, onChange }: DateFieldProps) {
                 <AppIcon name="calendar-outline" color={colors.primary} />
             </Touchable>
             {isOpen && (
-                <AppDialog title="Choose a date" onCancel={() => setIsOpen(false)} hasOwnScrolling>
-                    <View style={styles.calendar}>
-                        <Calendar
-                            locale="en"
-                            mode="single"
-                            date={parseIsoDate(value)}
-                            startYear={2000}
-                            endYear={2100}
-                            onChange={handleChange}
-                        />
-                    </View>
+                <AppDialog title="Choose a date" onCancel={() => setIsOpen(false)}>
+                    <MonthCalendar value={value} onSelect={selectDate} />
                 </AppDialog>
             )}
         </Field>
@@ -68,6 +57,5 @@ const useStyles = createThemedStyles((colors) =>
             borderColor: colors.fieldOutline,
             backgroundColor: colors.surface,
         },
-        calendar: { height: 420, flexShrink: 1 },
     })
 );

@@ -9,7 +9,7 @@ export function NotFoundScreen() {
                 icon="map-marker-question-outline"
                 title="Nothing here"
                 message="This page does not exist, or what it showed was deleted."
-                action={{ text: 'Go to Pitchers', onPress: () => returnToTab('pitchers') }}
+                action={{ text: 'Go to Pitchers', onPress: () => returnToTab('pitchers'), testID: 'leave-not-found' }}
             />
         </Screen>
     );

@@ -13,15 +13,17 @@ interface HeatGridProps {
     pitches: readonly Pitch[];
     /** Figures get the ids `<prefix>-<zone>-count` and `<prefix>-<zone>-pct`. */
     testIDPrefix: string;
+    /** Takes the available height instead of staying about square. */
+    fillsHeight?: boolean;
 }
 
-export function HeatGrid({ pitches, testIDPrefix }: HeatGridProps) {
+export function HeatGrid({ pitches, testIDPrefix, fillsHeight }: HeatGridProps) {
     const colors = useColors();
     const { getCell, maxPercent } = computeHeatMap(pitches);
     return (
-        <View style={styles.container}>
+        <View style={[styles.container, fillsHeight && styles.fill]}>
             <ZoneGrid
-                style={styles.grid}
+                style={fillsHeight ? styles.fill : styles.square}
                 renderCell={(zone) => <HeatGridCell {...getCell(zone)} testID={`${testIDPrefix}-${zone}`} />}
             />
             <Row wraps accessible style={styles.legend}>
@@ -59,7 +61,8 @@ const HeatGridCell = memo(function HeatGridCell({ zone, count, percent, level, t
 
 const styles = StyleSheet.create({
     container: { gap: SPACE.sm },
-    grid: { width: '100%', aspectRatio: 1.08 },
+    fill: { flex: 1 },
+    square: { width: '100%', aspectRatio: 1.08 },
     legend: { justifyContent: 'center' },
     scale: { flexDirection: 'row', borderWidth: 1 },
     swatch: { width: 18, height: 12 },

@@ -35,7 +35,9 @@ export function ZoneGrid({ renderCell, style, caption = 'Catcher’s view', test
                         </View>
                     );
                 })}
-                <View style={styles.frame} />
+                <View style={styles.frame}>
+                    <View style={styles.frameLining} />
+                </View>
             </View>
             <View style={styles.plate} aria-hidden>
                 <Svg width="100%" height="100%" viewBox="0 0 160 14" preserveAspectRatio="none">
@@ -67,6 +69,8 @@ const useStyles = createThemedStyles((colors) =>
             borderColor: colors.zoneFrame,
             pointerEvents: 'none',
         },
+        // Separates the frame from the darkest heat shade.
+        frameLining: { flex: 1, borderWidth: 1.5, borderColor: colors.ballCell },
         plate: { width: toPercent(2), height: 14, alignSelf: 'center' },
     })
 );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import type { Pitcher } from '../../domain/pitcher';
 import { ActionButton, AppText, Card, Row } from '../common';
@@ -12,14 +11,9 @@ interface PitcherDetailProps {
 export function PitcherDetail({ pitcher }: PitcherDetailProps) {
     const { openEditForm, confirmDeletion } = usePitcherActions(pitcher);
     return (
-        <Card>
+        <Card title={pitcher.name}>
             {pitcher.notes !== null && <AppText isMuted>{pitcher.notes}</AppText>}
-            <ActionButton
-                text="New session"
-                icon="baseball"
-                onPress={() => router.push(`/pitcher/${pitcher.id}/new-session`)}
-                testID="new-session"
-            />
+
             <StoredSessions pitcherId={pitcher.id} />
             <Row wraps style={styles.actions}>
                 <ActionButton mode="text" text="Edit pitcher" icon="pencil-outline" onPress={openEditForm} testID="edit-pitcher" />

@@ -1,8 +1,10 @@
-import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { PITCHER_LIMIT_MESSAGE, type Pitcher } from '../../domain/pitcher';
 import { useAppSelector } from '../../state/hooks';
 import { selectCurrentPitcher, selectIsAtPitcherLimit } from '../../state/pitchers/pitcherSelectors';
-import { ActionButton, AppText, ScrollColumn, type ActionButtonProps } from '../common';
+import { SPACE } from '../../styles/theme';
+import { ActionButton, AppText, Columns, type ActionButtonProps } from '../common';
+import { NewSessionButton } from './NewSessionButton';
 import { PitcherDetail } from './PitcherDetail';
 import { PitcherRow } from './PitcherRow';
 
@@ -15,20 +17,27 @@ export function PitcherList({ pitchers, addAction }: PitcherListProps) {
     const currentPitcher = useAppSelector(selectCurrentPitcher);
     const isAtLimit = useAppSelector(selectIsAtPitcherLimit);
 
-    return (
-        <ScrollColumn>
+    const list = (
+        <View style={styles.list}>
             {pitchers.map((pitcher) => (
-                <Fragment key={pitcher.id}>
-                    <PitcherRow pitcher={pitcher} isCurrent={pitcher === currentPitcher} />
-                    {pitcher === currentPitcher && <PitcherDetail pitcher={pitcher} />}
-                </Fragment>
+                <PitcherRow key={pitcher.id} pitcher={pitcher} isCurrent={pitcher === currentPitcher} />
             ))}
             <ActionButton {...addAction} mode="outlined" isDisabled={isAtLimit} />
             {isAtLimit && (
-                <AppText isMuted isCentered>
+                <AppText variant="caption" isMuted isCentered>
                     {PITCHER_LIMIT_MESSAGE}
                 </AppText>
             )}
-        </ScrollColumn>
+        </View>
+    );
+    return (
+        <>
+            <Columns first={list} second={currentPitcher && <PitcherDetail pitcher={currentPitcher} />} />
+            {currentPitcher && <NewSessionButton pitcher={currentPitcher} />}
+        </>
     );
 }
+
+const styles = StyleSheet.create({
+    list: { gap: SPACE.sm },
+});

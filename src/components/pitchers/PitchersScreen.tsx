@@ -3,7 +3,7 @@ import { MAX_PITCHERS } from '../../domain/pitcher';
 import { useAppSelector } from '../../state/hooks';
 import { selectPitchers } from '../../state/pitchers/pitcherSelectors';
 import { useColors } from '../../styles/theme';
-import { AppText, EmptyState, Screen, type ActionButtonProps } from '../common';
+import { AppText, EmptyState, IconButton, Screen, type ActionButtonProps } from '../common';
 import { PitcherList } from './PitcherList';
 
 const ADD_PITCHER: ActionButtonProps = {
@@ -18,9 +18,18 @@ export function PitchersScreen() {
     const pitchers = useAppSelector(selectPitchers);
 
     const headerEnd = (
-        <AppText variant="label" color={colors.onFill} fitsBox testID="pitcher-count">
-            {`${pitchers.length} of ${MAX_PITCHERS}`}
-        </AppText>
+        <>
+            <AppText variant="label" color={colors.onFill} fitsBox testID="pitcher-count">
+                {`${pitchers.length} of ${MAX_PITCHERS}`}
+            </AppText>
+            <IconButton
+                icon="cog-outline"
+                label="Settings"
+                color={colors.onFill}
+                onPress={() => router.navigate('/settings')}
+                testID="open-settings"
+            />
+        </>
     );
 
     return (

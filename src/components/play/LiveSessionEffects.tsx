@@ -6,11 +6,17 @@ import { useStaleSessionPrompt } from './useStaleSessionPrompt';
 
 /** A component instead of a hook, so that a change of focus does not re-render Play Ball. */
 export function LiveSessionEffects() {
-    const { sound } = useServices();
+    const { sound, display } = useServices();
     const isFocused = useIsFocused();
 
     useEffect(() => runBestEffort(sound.preload), [sound]);
     useStaleSessionPrompt(isFocused);
+
+    useEffect(() => {
+        if (!isFocused) return;
+        runBestEffort(() => display.setKeepAwake(true));
+        return () => runBestEffort(() => display.setKeepAwake(false));
+    }, [isFocused, display]);
 
     return null;
 }

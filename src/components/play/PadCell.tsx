@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { joinDetails } from '../../domain/format';
 import { getResult } from '../../domain/pitch';
 import { describeZone, type Zone } from '../../domain/zones';
 import { selectLastPitch } from '../../state/charting/chartingSelectors';
@@ -37,7 +38,7 @@ export function PadCell({ zone }: PadCellProps) {
     return (
         <Pressable
             role="button"
-            aria-label={describeZone(zone)}
+            aria-label={joinDetails(describeZone(zone), lastPitch && `last pitch #${lastPitch.seq}`)}
             android_disableSound
             onPress={() => dispatch(recordPitch(zone))}
             style={({ pressed }) => [cellStyle, pressed && styles.pressed, flash && { backgroundColor: colors[flash.result] }]}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeSession } from '../../domain/session';
 import { RADIUS, SCOREBOARD, SPACE } from '../../styles/theme';
-import { AppText, Fill, Row } from '../common';
+import { AppText, Fill, Row, Wordmark } from '../common';
 import type { ReviewProps } from './ReviewScreen';
 
 interface SessionHeadingProps extends ReviewProps {
@@ -21,9 +21,7 @@ export function SessionHeading({ review: { pitcher, outing }, children }: Sessio
                         {describeSession(outing.session)}
                     </AppText>
                 </Fill>
-                <AppText variant="label" color={SCOREBOARD.chalk}>
-                    Mittmark
-                </AppText>
+                <Wordmark color={SCOREBOARD.chalk} />
             </Row>
             {children}
         </View>

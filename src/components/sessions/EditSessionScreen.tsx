@@ -6,7 +6,6 @@ import type { Outing } from '../../domain/outing';
 import { SESSION_KIND_NAMES } from '../../domain/session';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useForm } from '../../hooks/useForm';
-import { navigateBack } from '../../navigation';
 import { useAppDispatch, useAppStore } from '../../state/hooks';
 import { selectOuting } from '../../state/sessions/sessionSelectors';
 import { deleteSession, updateSession } from '../../state/sessions/sessionThunks';
@@ -34,7 +33,7 @@ function EditSessionForm({ outing: { session, pitches } }: { outing: Outing }) {
             confirmText: 'Delete',
             isDestructive: true,
         });
-        if (isConfirmed && (await dispatch(deleteSession(session.id)))) navigateBack();
+        if (isConfirmed && (await dispatch(deleteSession(session.id)))) form.markComplete();
     }
 
     return (

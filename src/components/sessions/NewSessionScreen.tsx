@@ -16,6 +16,8 @@ const newSessionSchema = z.extend(sessionDetailsSchema, { kind: z.enum(SESSION_K
 
 const KIND_CHOICES = SESSION_KINDS.map((kind) => ({ value: kind, text: SESSION_KIND_NAMES[kind], testID: `kind-${kind}` }));
 
+const showPlayBall = () => returnToTab('play');
+
 export function NewSessionScreen() {
     const { id } = useLocalSearchParams<{ id: string }>();
     const pitcher = useAppSelector((state) => selectPitcher(state, id));
@@ -26,12 +28,7 @@ export function NewSessionScreen() {
 
     if (!pitcher) return <NotFoundScreen />;
     return (
-        <FormScreen
-            title="New session"
-            form={form}
-            onSave={(setup) => startSession(pitcher.id, setup)}
-            onSaved={() => returnToTab('play')}
-        >
+        <FormScreen title="New session" form={form} onSave={(setup) => startSession(pitcher.id, setup)} onComplete={showPlayBall}>
             <AppText variant="title">{pitcher.name}</AppText>
             <ChoiceGroup
                 label="Kind"

@@ -4,17 +4,27 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
+import type { Appearance } from '../../domain/settings';
+import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 import { DARK_THEME, LIGHT_THEME } from '../../styles/theme';
 import { ConfirmationProvider } from './ConfirmationProvider';
+import { DeviceSizeProvider } from './DeviceSizeProvider';
 import { RepeatTapBlocker } from './RepeatTapBlocker';
 
 interface AppFrameProps {
+    appearance?: Appearance;
     children: ReactNode;
 }
 
 /** The providers that need no stored data, so that error screens can use them too. */
-export function AppFrame({ children }: AppFrameProps) {
-    const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+export function AppFrame({ appearance = 'system', children }: AppFrameProps) {
+    const systemScheme = useColorScheme();
+    const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
+    const isMotionReduced = useIsMotionReduced();
+    const theme = useMemo(
+        () => ({ ...(isDark ? DARK_THEME : LIGHT_THEME), animation: { scale: isMotionReduced ? 0 : 1 } }),
+        [isDark, isMotionReduced]
+    );
     const navigationTheme = useMemo(
         () => ({ ...DefaultTheme, dark: theme.dark, colors: { ...DefaultTheme.colors, background: theme.colors.background } }),
         [theme]
@@ -26,7 +36,9 @@ export function AppFrame({ children }: AppFrameProps) {
             <RepeatTapBlocker>
                 <PaperProvider theme={theme}>
                     <ThemeProvider value={navigationTheme}>
-                        <ConfirmationProvider>{children}</ConfirmationProvider>
+                        <ConfirmationProvider>
+                            <DeviceSizeProvider>{children}</DeviceSizeProvider>
+                        </ConfirmationProvider>
                     </ThemeProvider>
                 </PaperProvider>
             </RepeatTapBlocker>

@@ -1,44 +1,25 @@
-import { useFonts } from 'expo-font';
-import { useCallback, useEffect, useState } from 'react';
-import { Provider } from 'react-redux';
-import { useServices } from '../../hooks/useServices';
-import { openStore } from '../../state/openStore';
-import type { AppStore } from '../../state/store';
-import { FONT_SOURCES } from '../../styles/fonts';
+import { Stack, usePathname } from 'expo-router';
+import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
+import { useAppSelector } from '../../state/hooks';
 import { AppFrame } from './AppFrame';
-import { AppStack } from './AppStack';
-import { DatabaseErrorScreen } from './DatabaseErrorScreen';
+import { HideSplashScreen } from './HideSplashScreen';
+import { ToastHost } from './ToastHost';
 
-type LaunchState = { status: 'opening' } | { status: 'ready'; store: AppStore } | { status: 'failed'; error: unknown };
-
-/** Renders nothing, which leaves the splash screen up, until the fonts and the database have loaded or failed. */
 export function RootLayout() {
-    const services = useServices();
-    const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-    const [launch, setLaunch] = useState<LaunchState>({ status: 'opening' });
-
-    const openDatabase = useCallback(
-        () =>
-            openStore(services).then(
-                (store) => setLaunch({ status: 'ready', store }),
-                (error: unknown) => setLaunch({ status: 'failed', error })
-            ),
-        [services]
-    );
-    useEffect(() => void openDatabase(), [openDatabase]);
-
-    const areFontsSettled = areFontsLoaded || fontError !== null;
-    if (!areFontsSettled || launch.status === 'opening') return null;
-    if (launch.status === 'failed') {
-        return (
-            <AppFrame>
-                <DatabaseErrorScreen onRetry={openDatabase} />
-            </AppFrame>
-        );
-    }
+    const appearance = useAppSelector((state) => state.settings.appearance);
+    const animation = useIsMotionReduced() ? 'none' : 'default';
     return (
-        <Provider store={launch.store}>
-            <AppStack />
-        </Provider>
+        <AppFrame appearance={appearance}>
+            <Stack screenOptions={{ headerShown: false, animation }}>
+                <Stack.Screen name="index" />
+                <Stack.Screen name="(tabs)" options={{ animation: 'none' }} />
+            </Stack>
+            <ToastHost />
+            <HideSplashAfterRedirect />
+        </AppFrame>
     );
+}
+
+function HideSplashAfterRedirect() {
+    return usePathname() === '/' ? null : <HideSplashScreen />;
 }

@@ -1,9 +1,10 @@
 import { memo, useEffect, useRef } from 'react';
 import type { ScrollView, View } from 'react-native';
 import { buildTypeTable } from '../../domain/statistics/totals';
-import { Card, ScrollColumn } from '../common';
+import { Card, Columns } from '../common';
 import { PitchTable, ReviewScreen, SnapshotActions, SnapshotArea, type ReviewProps } from '../review';
 import { ComparisonCard } from './ComparisonCard';
+import { SessionLinks } from './SessionLinks';
 import { SummaryHeading } from './SummaryHeading';
 
 export function SummaryScreen() {
@@ -16,16 +17,20 @@ const SummaryContent = memo(function SummaryContent({ review }: ReviewProps) {
     const scrollRef = useRef<ScrollView>(null);
     useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [outing.session.id]);
 
-    return (
-        <ScrollColumn ref={scrollRef}>
-            <SnapshotArea viewRef={snapshotRef}>
-                <SummaryHeading review={review} />
-                <Card>
-                    <PitchTable table={buildTypeTable(outing)} testIDPrefix="type-row" />
-                </Card>
-                <ComparisonCard review={review} />
-            </SnapshotArea>
-            <SnapshotActions viewRef={snapshotRef} testIDName="snapshot" />
-        </ScrollColumn>
+    const tables = (
+        <SnapshotArea viewRef={snapshotRef}>
+            <SummaryHeading review={review} />
+            <Card>
+                <PitchTable table={buildTypeTable(outing)} testIDPrefix="type-row" />
+            </Card>
+            <ComparisonCard review={review} />
+        </SnapshotArea>
     );
+    const details = (
+        <>
+            <SnapshotActions viewRef={snapshotRef} testIDName="snapshot" />
+            <SessionLinks review={review} />
+        </>
+    );
+    return <Columns first={tables} second={details} scrollRef={scrollRef} />;
 });

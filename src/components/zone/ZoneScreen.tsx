@@ -5,7 +5,7 @@ import { PITCH_NAMES, PITCH_TYPES } from '../../domain/pitchTypes';
 import { describeSession } from '../../domain/session';
 import { computeTotals, filterByType, type TypeFilter } from '../../domain/statistics/totals';
 import { SCOREBOARD } from '../../styles/theme';
-import { AppText, ChoiceGroup, ScrollColumn, type Choice } from '../common';
+import { AppText, ChoiceGroup, Columns, type Choice } from '../common';
 import { HeatGrid } from '../grid';
 import { NoPitches, ReviewScreen, SessionHeading, SnapshotActions, SnapshotArea, type ReviewProps } from '../review';
 
@@ -27,8 +27,8 @@ const ZoneContent = memo(function ZoneContent({ review }: ReviewProps) {
     const filterName = filter === 'all' ? 'All types' : PITCH_NAMES[filter];
     const strikeShare = pitches.length > 0 && `${computeTotals(pitches).strikePercent} strikes`;
 
-    return (
-        <ScrollColumn>
+    const grid = (
+        <>
             <ChoiceGroup label="Pitch type" choices={filterChoices} value={filter} onChange={setFilter} hidesLabel fillsRow />
             <SnapshotArea viewRef={snapshotRef}>
                 <SessionHeading review={review}>
@@ -38,7 +38,12 @@ const ZoneContent = memo(function ZoneContent({ review }: ReviewProps) {
                 </SessionHeading>
                 <HeatGrid pitches={pitches} testIDPrefix="cell" />
             </SnapshotArea>
-            <SnapshotActions viewRef={snapshotRef} testIDName="zone-snapshot" />
-        </ScrollColumn>
+        </>
     );
+    const details = (
+        <>
+            <SnapshotActions viewRef={snapshotRef} testIDName="zone-snapshot" />
+        </>
+    );
+    return <Columns first={grid} second={details} />;
 });

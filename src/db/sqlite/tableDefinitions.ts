@@ -2,6 +2,7 @@ import type { AppState } from '../../domain/appState';
 import type { Pitch } from '../../domain/pitch';
 import type { Pitcher } from '../../domain/pitcher';
 import type { Session } from '../../domain/session';
+import type { Settings } from '../../domain/settings';
 import type { TableDefinition } from './table';
 
 export const PITCHERS: TableDefinition<Pitcher> = {
@@ -49,4 +50,13 @@ export const PITCHES: TableDefinition<Pitch> = {
 export const APP_STATE: TableDefinition<AppState> = {
     name: 'appState',
     columns: { currentPitcherId: 'scalar', activeSessionId: 'scalar', lastTab: 'scalar', selectedType: 'scalar' },
+};
+
+export const SETTINGS: TableDefinition<Settings> = {
+    name: 'settings',
+    columns: {
+        appearance: 'scalar',
+        isSoundOn: 'boolean',
+        isHapticsOn: 'boolean',
+    },
 };

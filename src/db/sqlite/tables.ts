@@ -1,7 +1,7 @@
 import type { Tables } from '../database';
 import type { SqlConnection } from './connection';
 import { buildInsert, createCollection, createSingleRow } from './table';
-import { APP_STATE, PITCHERS, PITCHES, SESSIONS } from './tableDefinitions';
+import { APP_STATE, PITCHERS, PITCHES, SESSIONS, SETTINGS } from './tableDefinitions';
 
 const ACTIVE_SESSION_ID = `(SELECT id FROM sessions WHERE status = 'active')`;
 const LAST_SEQ = `(SELECT coalesce(max(seq), 0) FROM pitches WHERE sessionId = ${ACTIVE_SESSION_ID})`;
@@ -23,6 +23,7 @@ export function createTables(connection: SqlConnection): Tables {
                 await connection.runStatement(REMOVE_LAST_PITCH, [sessionId]);
             },
         },
+        settings: createSingleRow(connection, SETTINGS),
         appState: createSingleRow(connection, APP_STATE),
     };
 }

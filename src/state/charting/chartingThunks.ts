@@ -5,7 +5,7 @@ import { commitAppState } from '../appState/appStateThunks';
 import { lastPitchRemoved, pitchRecorded } from '../pitches/pitchesSlice';
 import { selectActiveOuting, selectActiveSession } from '../sessions/sessionSelectors';
 import { queueWrite, type WriteThunk } from '../writes';
-import { selectChosenType } from './chartingSelectors';
+import { selectChosenType, selectLastPitch } from './chartingSelectors';
 import { strikeToggleSet, typeChosen, typeWriteSettled } from './chartingSlice';
 import { signalResult } from './feedbackThunks';
 
@@ -33,8 +33,9 @@ export function recordPitch(zone: Zone): WriteThunk {
                 const isStrike = isStrikeToggleOn || isInStrikeZone(zone);
                 const pitch: NewPitch = { id: createId(), sessionId: session.id, type, zone, isStrike, recordedAt };
                 await database.pitches.append(pitch);
-                dispatch(pitchRecorded(pitch));
-                dispatch(signalResult(pitch));
+                const storedPitch = { ...pitch, seq: (selectLastPitch(getState())?.seq ?? 0) + 1 };
+                dispatch(pitchRecorded(storedPitch));
+                dispatch(signalResult(storedPitch));
             })
         );
         if (!isStored && isStrikeToggleOn) dispatch(strikeToggleSet(true));

@@ -1,13 +1,16 @@
-import { getResult, type NewPitch } from '../../domain/pitch';
+import { describePitchAloud, getResult, type Pitch } from '../../domain/pitch';
 import { runBestEffort } from '../../services/bestEffort';
 import type { AppThunk } from '../store';
 import { flashStarted } from './chartingSlice';
 
-/** Signals the result of a stored pitch. */
-export function signalResult(pitch: NewPitch): AppThunk {
-    return (dispatch, _getState, { sound }) => {
+/** Signals the result of a stored pitch to the eye, the ear, the hand and the screen reader. */
+export function signalResult(pitch: Pitch): AppThunk {
+    return (dispatch, getState, { sound, haptics, announceText }) => {
+        const { isSoundOn, isHapticsOn } = getState().settings;
         const result = getResult(pitch);
         dispatch(flashStarted({ zone: pitch.zone, result }));
-        runBestEffort(() => sound.play(result));
+        if (isSoundOn) runBestEffort(() => sound.play(result));
+        if (isHapticsOn) runBestEffort(() => haptics.play(result));
+        runBestEffort(() => announceText(describePitchAloud(pitch)));
     };
 }

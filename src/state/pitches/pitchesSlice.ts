@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { NewPitch, Pitch } from '../../domain/pitch';
+import type { Pitch } from '../../domain/pitch';
 import { appDataLoaded, metadataLoaded } from '../loadActions';
 import { dropDeletedSessions, indexBySession, type SessionIndex } from '../sessions/sessionIndex';
 
@@ -7,9 +7,8 @@ export const pitchesSlice = createSlice({
     name: 'pitches',
     initialState: {} as SessionIndex<Pitch>,
     reducers: {
-        pitchRecorded(state, { payload: pitch }: PayloadAction<NewPitch>) {
-            const pitches = (state[pitch.sessionId] ??= []);
-            pitches.push({ ...pitch, seq: pitches.length + 1 });
+        pitchRecorded(state, { payload: pitch }: PayloadAction<Pitch>) {
+            (state[pitch.sessionId] ??= []).push(pitch);
         },
         lastPitchRemoved(state, { payload: sessionId }: PayloadAction<string>) {
             state[sessionId]?.pop();

@@ -1,4 +1,5 @@
 import { CHARTING } from './001-charting';
+import { SETTINGS } from './002-settings';
 
 /** Entry n raises `user_version` to n + 1. Append only: a released migration never changes. */
-export const MIGRATIONS: readonly (readonly string[])[] = [CHARTING];
+export const MIGRATIONS: readonly (readonly string[])[] = [CHARTING, SETTINGS];

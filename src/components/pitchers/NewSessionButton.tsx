@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import type { Pitcher } from '../../domain/pitcher';
+import { ActionButton, Footer } from '../common';
+
+interface NewSessionButtonProps {
+    pitcher: Pitcher;
+}
+
+export function NewSessionButton({ pitcher }: NewSessionButtonProps) {
+    return (
+        <Footer>
+            <ActionButton
+                text="New session"
+                icon="baseball"
+                onPress={() => router.push(`/pitcher/${pitcher.id}/new-session`)}
+                testID="new-session"
+            />
+        </Footer>
+    );
+}

@@ -1,0 +1,3 @@
+export { AboutScreen } from './AboutScreen';
+export { HelpScreen } from './HelpScreen';
+export { SettingsScreen } from './SettingsScreen';

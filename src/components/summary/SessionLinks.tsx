@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { ActionRow, Card } from '../common';
+import type { ReviewProps } from '../review';
+
+export function SessionLinks({ review }: ReviewProps) {
+    const { id } = review.outing.session;
+    return (
+        <Card>
+            <View>
+                <ActionRow
+                    icon="pencil-outline"
+                    title="Edit session"
+                    onPress={() => router.push(`/session/${id}/edit`)}
+                    testID="edit-shown-session"
+                />
+            </View>
+        </Card>
+    );
+}

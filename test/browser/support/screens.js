@@ -1,0 +1,37 @@
+/** Every screen and dialog, as the ids to tap after a launch with the sample data. */
+const SAMPLE_SCREENS = {
+    pitchers: [],
+    play: ['tab-play'],
+    zone: ['tab-zone'],
+    summary: ['tab-summary'],
+    'pitcher-form': ['edit-pitcher'],
+    'pitcher-form-error': ['add-pitcher', 'save'],
+    'discard-changes': ['edit-pitcher', 'throws-L', 'back'],
+    'session-form': ['new-session'],
+    'date-picker': ['new-session', 'date-field'],
+    'session-edit': ['edit-session'],
+    'session-limit': ['new-session', 'kind-bullpen', 'save', 'confirm'],
+    'play-plain': ['new-session', 'kind-bullpen', 'save', 'confirm', 'confirm', 'pad-2', 'type-CB', 'pad-9'],
+    'end-session': ['tab-play', 'end-session'],
+    'play-idle': ['tab-play', 'end-session', 'confirm', 'summary-pitches', 'tab-play'],
+    settings: ['open-settings'],
+    help: ['open-settings', 'open-help'],
+    about: ['open-settings', 'open-about'],
+};
+
+const EMPTY_SCREENS = { 'empty-pitchers': [], 'empty-play': ['tab-play'], 'empty-zone': ['tab-zone'] };
+
+export const SCREENS = [
+    ...Object.entries(SAMPLE_SCREENS).map(([name, testIds]) => ({ name, url: '/?sample', testIds })),
+    ...Object.entries(EMPTY_SCREENS).map(([name, testIds]) => ({ name, url: '/', testIds })),
+    { name: 'photo-denied', url: '/?sample&album=denied', testIds: ['tab-summary', 'save-snapshot'] },
+    { name: 'not-found', url: '/no-such-page', testIds: [] },
+];
+
+export async function openScreen(page, { url, testIds }) {
+    await page.goto(url);
+    await page.getByRole('heading').first().waitFor();
+    for (const testId of testIds) await page.getByTestId(testId).filter({ visible: true }).last().tap();
+    // Outlasts the flash and the press feedback.
+    await page.waitForTimeout(600);
+}
