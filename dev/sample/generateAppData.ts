@@ -1,67 +1,58 @@
 import type { AppData } from '../../src/domain/appData';
 import { INITIAL_APP_STATE } from '../../src/domain/appState';
-import { toIsoDate } from '../../src/domain/calendar';
-import type { Pitch } from '../../src/domain/pitch';
-import type { PitcherDetails } from '../../src/domain/pitcher';
-import type { PitchType } from '../../src/domain/pitchTypes';
-import type { Session, SessionKind } from '../../src/domain/session';
+import { addDays, toIsoDate } from '../../src/domain/calendar';
+import type { Pitcher, PitcherDetails } from '../../src/domain/pitcher';
+import { createSession, type Session, type SessionSetup } from '../../src/domain/session';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
-import { isInStrikeZone, type Zone } from '../../src/domain/zones';
-import { createRandom, type Random } from './random';
+import { generateOuting } from './generateOuting';
+import { createRandom } from './random';
+
+interface OutingProfile extends Partial<SessionSetup> {
+    daysAgo: number;
+    pitchCount: number;
+    isActive?: boolean;
+}
 
 export interface PitcherProfile {
     details: PitcherDetails;
-    outings: { kind: SessionKind; daysAgo: number; pitchCount: number; comment?: string; isActive?: boolean }[];
+    outings: OutingProfile[];
 }
 
-const TYPE_MIX: PitchType[] = ['FB', 'FB', 'FB', 'FB', 'FB', 'CB', 'CB', 'SL', 'CH', 'CH', 'CH'];
-const USUAL_ZONES: Zone[] = [1, 1, 1, 2, 2, 3, 3, 3, 3, 3, 4, 4, 4, 5, 6, 7, 8, 9, 10, 11, 12];
-
-function generatePitch(random: Random, session: Session, seq: number): Pitch {
-    const zone = random.pickItem(USUAL_ZONES);
-    return {
-        id: random.nextId(),
-        sessionId: session.id,
-        seq,
-        type: random.pickItem(TYPE_MIX),
-        zone,
-        isStrike: isInStrikeZone(zone),
-        recordedAt: session.startedAt,
-    };
+function generateSession(id: string, pitcher: Pitcher, profile: OutingProfile, now: Date): Session {
+    const start = new Date(now);
+    start.setDate(now.getDate() - profile.daysAgo);
+    const startedAt = start.toISOString();
+    const setup: SessionSetup = { kind: 'game', comment: null, date: toIsoDate(start), tracksCount: false, ...profile };
+    const session = createSession({ id, pitcher, setup, startedAt });
+    return profile.isActive ? session : { ...session, status: 'complete', endedAt: startedAt };
 }
 
 export function generateAppData(profiles: PitcherProfile[], now: Date, seed: number): AppData {
     const random = createRandom(seed);
-    const data: AppData = {
-        pitchers: [],
-        sessions: [],
-        pitches: [],
-        settings: DEFAULT_SETTINGS,
-        appState: { ...INITIAL_APP_STATE },
-    };
-    for (const { details, outings } of profiles) {
+    const staff = profiles.map(({ details, outings }) => {
         const pitcher = { ...details, id: random.nextId(), createdAt: now.toISOString() };
-        data.pitchers.push(pitcher);
-        data.appState.currentPitcherId ??= pitcher.id;
-        for (const { kind, daysAgo, pitchCount, comment = null, isActive } of outings) {
-            const start = new Date(now);
-            start.setDate(now.getDate() - daysAgo);
-            const startedAt = start.toISOString();
-            const session: Session = {
-                id: random.nextId(),
-                pitcherId: pitcher.id,
-                kind,
-                comment,
-                date: toIsoDate(start),
-                status: isActive ? 'active' : 'complete',
-                startedAt,
-                endedAt: isActive ? null : startedAt,
-                stalePromptAt: null,
-            };
-            data.sessions.push(session);
-            if (isActive) data.appState.activeSessionId = session.id;
-            for (let seq = 1; seq <= pitchCount; seq++) data.pitches.push(generatePitch(random, session, seq));
-        }
-    }
-    return data;
+        const generate = (profile: OutingProfile) =>
+            generateOuting(random, generateSession(random.nextId(), pitcher, profile, now), profile.pitchCount);
+        return { pitcher, outings: outings.map(generate) };
+    });
+    const pitchers = staff.map(({ pitcher }) => pitcher);
+    const outings = staff.flatMap((member) => member.outings);
+    const sessions = outings.map(({ session }) => session);
+    const unchartedDate = addDays(toIsoDate(now), -13);
+
+    return {
+        pitchers,
+        sessions,
+        pitches: outings.flatMap(({ pitches }) => pitches),
+        events: outings.flatMap(({ events }) => events),
+        workload: pitchers
+            .slice(0, 1)
+            .map(({ id }) => ({ id: random.nextId(), pitcherId: id, date: unchartedDate, pitchCount: 18, gameId: null })),
+        settings: DEFAULT_SETTINGS,
+        appState: {
+            ...INITIAL_APP_STATE,
+            currentPitcherId: pitchers[0]?.id ?? null,
+            activeSessionId: sessions.find(({ status }) => status === 'active')?.id ?? null,
+        },
+    };
 }

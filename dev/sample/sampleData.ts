@@ -14,9 +14,9 @@ const PROFILES: PitcherProfile[] = [
         outings: [
             { kind: 'game', daysAgo: 17, pitchCount: 58 },
             { kind: 'bullpen', daysAgo: 12, pitchCount: 30 },
-            { kind: 'game', daysAgo: 8, pitchCount: 66 },
+            { kind: 'game', daysAgo: 8, pitchCount: 66, tracksCount: true },
             { kind: 'bullpen', daysAgo: 3, pitchCount: 40 },
-            { kind: 'game', daysAgo: 0, pitchCount: 61, comment: 'Home opener, light wind', isActive: true },
+            { kind: 'game', daysAgo: 0, pitchCount: 61, tracksCount: true, comment: 'Home opener, light wind', isActive: true },
         ],
     },
     {

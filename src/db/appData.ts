@@ -5,19 +5,22 @@ export async function readMetadata(tables: Tables): Promise<Metadata> {
     return {
         pitchers: await tables.pitchers.list(),
         sessions: await tables.sessions.list(),
+        workload: await tables.workload.list(),
         settings: await tables.settings.read(),
         appState: await tables.appState.read(),
     };
 }
 
 export async function readAppData(tables: Tables): Promise<AppData> {
-    return { ...(await readMetadata(tables)), pitches: await tables.pitches.list() };
+    return { ...(await readMetadata(tables)), pitches: await tables.pitches.list(), events: await tables.events.list() };
 }
 
 export async function insertAppData(tables: Tables, data: AppData): Promise<void> {
     await tables.pitchers.insert(data.pitchers);
     await tables.sessions.insert(data.sessions);
     await tables.pitches.insert(data.pitches);
+    await tables.events.insert(data.events);
+    await tables.workload.insert(data.workload);
     await tables.settings.update(data.settings);
     await tables.appState.update(data.appState);
 }

@@ -1,7 +1,9 @@
 import type { AppState } from '../domain/appState';
+import type { WorkloadEntry } from '../domain/armCare/workload';
 import type { NewPitch, Pitch } from '../domain/pitch';
 import type { Pitcher } from '../domain/pitcher';
 import type { Session } from '../domain/session';
+import type { SessionEvent } from '../domain/sessionEvent';
 import type { Settings } from '../domain/settings';
 
 export interface Collection<Row> {
@@ -17,7 +19,11 @@ export interface SingleRow<Row> {
     update(changes: Partial<Row>): Promise<void>;
 }
 
-interface PitchCollection extends Omit<Collection<Pitch>, 'remove'> {
+export interface SessionCollection<Row> extends Collection<Row> {
+    removeBySession(sessionId: string): Promise<void>;
+}
+
+interface PitchCollection extends Omit<SessionCollection<Pitch>, 'remove'> {
     /** Stores the pitch with the next `seq`. Rejects unless its session is active. */
     append(pitch: NewPitch): Promise<void>;
     /** Does nothing if the session is complete or has no pitches. */
@@ -29,6 +35,8 @@ export interface Tables {
     pitchers: Collection<Pitcher>;
     sessions: Collection<Session>;
     pitches: PitchCollection;
+    events: SessionCollection<SessionEvent>;
+    workload: Collection<WorkloadEntry>;
     settings: SingleRow<Settings>;
     appState: SingleRow<AppState>;
 }

@@ -1,13 +1,16 @@
 import type { AppState } from './appState';
+import type { WorkloadEntry } from './armCare/workload';
 import type { Pitch } from './pitch';
 import type { Pitcher } from './pitcher';
 import type { Session } from './session';
+import type { SessionEvent } from './sessionEvent';
 import type { Settings } from './settings';
 
 /** The stored data that does not grow with each pitch. */
 export interface Metadata {
     pitchers: Pitcher[];
     sessions: Session[];
+    workload: WorkloadEntry[];
     settings: Settings;
     appState: AppState;
 }
@@ -15,4 +18,5 @@ export interface Metadata {
 /** Everything that the app stores. */
 export interface AppData extends Metadata {
     pitches: Pitch[];
+    events: SessionEvent[];
 }

@@ -66,3 +66,8 @@ export function formatMonthDay(date: IsoDate): string {
 export function formatDate(date: IsoDate): string {
     return `${formatMonthDay(date)}, ${date.slice(0, 4)}`;
 }
+
+/** Example: "Fri, Jan 15". */
+export function formatWeekdayDate(date: IsoDate): string {
+    return `${WEEKDAY_NAMES[parseIsoDate(date).getDay()]}, ${formatMonthDay(date)}`;
+}

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { HANDS, LEVELS, SPORTS } from './pitcher';
+import { SESSION_KINDS } from './session';
 
 const MAX_NAME_LENGTH = 30;
 const MAX_NOTE_LENGTH = 200;
@@ -35,4 +36,36 @@ export const pitcherDetailsSchema = z.object({
 
 export const dateSchema = z.iso.date('Not a real date');
 
-export const sessionDetailsSchema = z.object({ date: dateSchema, comment: noteSchema });
+const MAX_TYPED_PITCH_COUNT = 300;
+
+/** A whole number as typed. NFKC turns the full-width digits of East Asian keyboards into ASCII. */
+function createPitchCountSchema(minimum: number) {
+    const message = `Enter a whole number from ${minimum} to ${MAX_TYPED_PITCH_COUNT}`;
+    const isInRange = (text: string) => /^\d+$/.test(text) && Number(text) >= minimum && Number(text) <= MAX_TYPED_PITCH_COUNT;
+    return z.string().check(
+        z.trim(),
+        z.normalize('NFKC'),
+        z.refine((text) => text === '' || isInRange(text), message)
+    );
+}
+
+export const newSessionFormSchema = z.object({
+    kind: z.enum(SESSION_KINDS),
+    date: dateSchema,
+    comment: noteSchema,
+    tracksCount: z.boolean(),
+});
+
+export const editSessionFormSchema = z.object({
+    date: dateSchema,
+    comment: noteSchema,
+    officialPitchCount: z.pipe(
+        createPitchCountSchema(0),
+        z.transform((text) => (text === '' ? null : Number(text)))
+    ),
+});
+
+export const workloadFormSchema = z.object({
+    date: dateSchema,
+    pitchCount: z.pipe(createPitchCountSchema(1).check(z.minLength(1, 'Enter the number of pitches')), z.transform(Number)),
+});

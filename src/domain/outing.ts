@@ -2,11 +2,13 @@ import { toIsoDate } from './calendar';
 import type { Pitch } from './pitch';
 import type { Pitcher } from './pitcher';
 import type { Session } from './session';
+import type { SessionEvent } from './sessionEvent';
 
 /** A session with everything that was recorded in it. */
 export interface Outing {
     session: Session;
     pitches: readonly Pitch[];
+    events: readonly SessionEvent[];
 }
 
 /** One outing in the context of its pitcher's stored outings. */
@@ -20,8 +22,8 @@ export interface OutingReview {
 const STALE_AFTER_MS = 6 * 60 * 60 * 1000;
 
 /** Whether the last activity was both on an earlier day and over six hours ago, so a game that passes midnight is not stale. */
-export function isOutingStale({ session, pitches }: Outing, now: Date): boolean {
-    const activityTimes = [session.startedAt, session.stalePromptAt, pitches.at(-1)?.recordedAt];
+export function isOutingStale({ session, pitches, events }: Outing, now: Date): boolean {
+    const activityTimes = [session.startedAt, session.stalePromptAt, pitches.at(-1)?.recordedAt, events.at(-1)?.recordedAt];
     const lastActivityMs = Math.max(...activityTimes.map((time) => (time ? Date.parse(time) : 0)));
     return toIsoDate(new Date(lastActivityMs)) < toIsoDate(now) && now.getTime() - lastActivityMs > STALE_AFTER_MS;
 }

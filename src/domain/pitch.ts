@@ -3,6 +3,9 @@ import { joinDetails } from './format';
 import { PITCH_NAMES, type PitchType } from './pitchTypes';
 import { ZONE_CELLS, type Zone } from './zones';
 
+export const CALLS = ['swing', 'foul', 'inPlay', 'hitBatter'] as const;
+export type Call = (typeof CALLS)[number];
+
 /** A pitch before the database has numbered it. */
 export interface NewPitch {
     id: string;
@@ -10,6 +13,8 @@ export interface NewPitch {
     type: PitchType;
     zone: Zone;
     isStrike: boolean;
+    /** Null for a ball or a called strike, and in a session that does not track the count. */
+    call: Call | null;
     recordedAt: IsoDateTime;
 }
 
@@ -18,8 +23,18 @@ export interface Pitch extends NewPitch {
     seq: number;
 }
 
+export type PitchChanges = Partial<Pick<Pitch, 'type' | 'zone' | 'isStrike' | 'call'>>;
+
 export type PitchResult = 'strike' | 'ball';
-export const RESULT_NAMES: Record<PitchResult, string> = { strike: 'Strike', ball: 'Ball' };
+
+export const RULING_NAMES: Record<PitchResult | Call, string> = {
+    strike: 'Strike',
+    ball: 'Ball',
+    swing: 'Swing',
+    foul: 'Foul',
+    inPlay: 'In play',
+    hitBatter: 'Hit batter',
+};
 
 export function getResult({ isStrike }: Pick<Pitch, 'isStrike'>): PitchResult {
     return isStrike ? 'strike' : 'ball';
@@ -27,9 +42,15 @@ export function getResult({ isStrike }: Pick<Pitch, 'isStrike'>): PitchResult {
 
 /** Example: "#14 · CB · low right · Ball". */
 export function describePitch(pitch: Pitch): string {
-    return joinDetails(`#${pitch.seq}`, pitch.type, ZONE_CELLS[pitch.zone].name, RESULT_NAMES[getResult(pitch)]);
+    return joinDetails(
+        `#${pitch.seq}`,
+        pitch.type,
+        ZONE_CELLS[pitch.zone].name,
+        RULING_NAMES[getResult(pitch)],
+        pitch.call && RULING_NAMES[pitch.call]
+    );
 }
 
 export function describePitchAloud(pitch: Pitch): string {
-    return `${RESULT_NAMES[getResult(pitch)]}. ${PITCH_NAMES[pitch.type]}, ${ZONE_CELLS[pitch.zone].name}. Pitch ${pitch.seq}.`;
+    return `${RULING_NAMES[getResult(pitch)]}. ${PITCH_NAMES[pitch.type]}, ${ZONE_CELLS[pitch.zone].name}. Pitch ${pitch.seq}.`;
 }

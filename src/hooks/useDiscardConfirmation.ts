@@ -1,6 +1,5 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { Keyboard } from 'react-native';
 import { useConfirmation } from './useConfirmation';
 
 /** Asks before the screen is left with unsaved changes, whether by button, gesture or Android's back. */
@@ -9,8 +8,6 @@ export function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
     const requestConfirmation = useConfirmation();
 
     usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-        // A dialog does not move for the keyboard.
-        Keyboard.dismiss();
         const isConfirmed = await requestConfirmation({
             title: 'Discard changes?',
             message: 'What you entered has not been saved.',

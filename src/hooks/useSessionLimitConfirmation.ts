@@ -1,7 +1,7 @@
 import { formatDate } from '../domain/calendar';
 import { MAX_SESSIONS_PER_PITCHER } from '../domain/session';
 import { useAppStore } from '../state/hooks';
-import { selectSessionOverLimit } from '../state/sessions/sessionSelectors';
+import { selectOutingOverLimit } from '../state/sessions/sessionSelectors';
 import { useConfirmation } from './useConfirmation';
 
 /** The returned function resolves to true if the pitcher has room for a session, or the user agrees to remove the oldest. */
@@ -10,7 +10,7 @@ export function useSessionLimitConfirmation(): (pitcherId: string) => Promise<bo
     const requestConfirmation = useConfirmation();
 
     return async (pitcherId) => {
-        const oldestSession = selectSessionOverLimit(getState(), pitcherId);
+        const oldestSession = selectOutingOverLimit(getState(), pitcherId)?.session;
         if (!oldestSession) return true;
         return requestConfirmation({
             title: `A pitcher keeps ${MAX_SESSIONS_PER_PITCHER} sessions`,

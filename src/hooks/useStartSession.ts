@@ -1,8 +1,11 @@
+import { describeRulesSource } from '../domain/armCare/rules';
 import { formatDate } from '../domain/calendar';
 import type { SessionSetup } from '../domain/session';
 import { useAppStore } from '../state/hooks';
+import { selectPitcher } from '../state/pitchers/pitcherSelectors';
 import { selectActiveOuting, selectActivePitcher } from '../state/sessions/sessionSelectors';
 import { startSession } from '../state/sessions/sessionThunks';
+import { selectNewGameAvailability } from '../state/workload/workloadSelectors';
 import { waitForWrites } from '../state/writes';
 import { useConfirmation } from './useConfirmation';
 import { useSessionLimitConfirmation } from './useSessionLimitConfirmation';
@@ -27,8 +30,20 @@ export function useStartSession(): (pitcherId: string, setup: SessionSetup) => P
         });
     }
 
+    async function confirmRestWarning(pitcherId: string, { kind, date }: SessionSetup): Promise<boolean> {
+        const pitcher = selectPitcher(getState(), pitcherId);
+        const availability = selectNewGameAvailability(getState(), pitcherId, date);
+        if (kind !== 'game' || !pitcher || availability?.status !== 'resting') return true;
+        return requestConfirmation({
+            title: `${pitcher.name} should be resting`,
+            message: `${availability.text}. ${describeRulesSource(pitcher)}`,
+            confirmText: 'Start anyway',
+        });
+    }
+
     return async (pitcherId, setup) => {
         await dispatch(waitForWrites());
+        if (!(await confirmRestWarning(pitcherId, setup))) return false;
         if (!(await confirmEndOfActiveSession())) return false;
         if (!(await confirmSessionLimit(pitcherId))) return false;
         return dispatch(startSession(pitcherId, setup));

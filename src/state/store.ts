@@ -5,6 +5,7 @@ import { createSerialQueue, type Enqueue } from '../db/serialQueue';
 import type { Services } from '../services/services';
 import { appStateSlice } from './appState/appStateSlice';
 import { chartingSlice } from './charting/chartingSlice';
+import { eventsSlice } from './events/eventsSlice';
 import { appDataLoaded } from './loadActions';
 import { pitchersSlice } from './pitchers/pitchersSlice';
 import { pitchesSlice } from './pitches/pitchesSlice';
@@ -12,19 +13,22 @@ import { reviewSlice } from './review/reviewSlice';
 import { sessionsSlice } from './sessions/sessionsSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { toastSlice } from './toast/toastSlice';
+import { workloadSlice } from './workload/workloadSlice';
 
 const rootReducer = combineReducers({
     appState: appStateSlice.reducer,
     charting: chartingSlice.reducer,
+    events: eventsSlice.reducer,
     pitchers: pitchersSlice.reducer,
     pitches: pitchesSlice.reducer,
     review: reviewSlice.reducer,
     sessions: sessionsSlice.reducer,
     settings: settingsSlice.reducer,
     toast: toastSlice.reducer,
+    workload: workloadSlice.reducer,
 });
 
-interface ThunkContext extends Services {
+export interface ThunkContext extends Services {
     database: Database;
     enqueue: Enqueue;
 }

@@ -6,7 +6,15 @@ const PHONES = [
     { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
 ];
 
-const SETUPS = [{ name: 'plain bullpen', optionIds: ['kind-bullpen'], actionIds: [], minCellSide: 64 }];
+const SETUPS = [
+    { name: 'plain bullpen', optionIds: ['kind-bullpen'], actionIds: [], minCellSide: 64 },
+    {
+        name: 'game with the count',
+        optionIds: ['kind-game', 'track-count'],
+        actionIds: ['call-swing', 'flip', 'call-hitBatter', 'end-inning'],
+        minCellSide: 56,
+    },
+];
 
 const LONG_NAME = 'Maximiliana Featherstonehaughs';
 

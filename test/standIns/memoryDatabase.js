@@ -9,6 +9,8 @@ const hasRow = (rows, id) => rows.some((row) => row.id === id);
 function removeOrphans(data) {
     data.sessions = data.sessions.filter((session) => hasRow(data.pitchers, session.pitcherId));
     data.pitches = data.pitches.filter((pitch) => hasRow(data.sessions, pitch.sessionId));
+    data.events = data.events.filter((event) => hasRow(data.sessions, event.sessionId));
+    data.workload = data.workload.filter((entry) => hasRow(data.pitchers, entry.pitcherId));
     if (!hasRow(data.pitchers, data.appState.currentPitcherId)) data.appState.currentPitcherId = null;
     if (!hasRow(data.sessions, data.appState.activeSessionId)) data.appState.activeSessionId = null;
 }
@@ -33,6 +35,9 @@ function createCollection(data, name) {
         },
         async update(id, changes) {
             data[name] = data[name].map((row) => (row.id === id ? { ...row, ...changes } : row));
+        },
+        async removeBySession(sessionId) {
+            data[name] = data[name].filter((row) => row.sessionId !== sessionId);
         },
         async remove(id) {
             data[name] = data[name].filter((row) => row.id !== id);
@@ -62,6 +67,8 @@ function createTables(data) {
                 if (isActive(sessionId)) await pitches.remove(listPitches(sessionId).at(-1)?.id);
             },
         },
+        events: createCollection(data, 'events'),
+        workload: createCollection(data, 'workload'),
         settings: createSingleRow(data, 'settings'),
         appState: createSingleRow(data, 'appState'),
     };
@@ -69,7 +76,15 @@ function createTables(data) {
 
 /** The app's `Database` on arrays. A transaction works on a copy, which replaces the data if it succeeds. */
 export function createMemoryDatabase() {
-    let data = { pitchers: [], sessions: [], pitches: [], settings: DEFAULT_SETTINGS, appState: INITIAL_APP_STATE };
+    let data = {
+        pitchers: [],
+        sessions: [],
+        pitches: [],
+        events: [],
+        workload: [],
+        settings: DEFAULT_SETTINGS,
+        appState: INITIAL_APP_STATE,
+    };
     const enqueue = createSerialQueue();
     const runTransaction = (operation) =>
         enqueue(async () => {

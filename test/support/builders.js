@@ -13,7 +13,7 @@ export function buildPitcher(overrides) {
 }
 
 export function buildSetup(overrides) {
-    return { kind: 'bullpen', comment: null, date: '2027-01-11', ...overrides };
+    return { kind: 'bullpen', comment: null, date: '2027-01-11', tracksCount: false, ...overrides };
 }
 
 export function buildSession(overrides) {
@@ -26,6 +26,9 @@ export function buildSession(overrides) {
         startedAt: TIMESTAMP,
         endedAt,
         stalePromptAt: null,
+        gameId: null,
+        startSituation: { inning: 1, balls: 0, strikes: 0 },
+        officialPitchCount: null,
         ...overrides,
     };
 }
@@ -38,6 +41,7 @@ export function buildPitch({ zone = 1, ...overrides } = {}) {
         type: 'FB',
         zone,
         isStrike: zone <= 4,
+        call: null,
         recordedAt: TIMESTAMP,
         ...overrides,
     };
@@ -49,5 +53,5 @@ export function buildPitches(items) {
 }
 
 export function buildOuting(items, sessionOverrides) {
-    return { session: buildSession(sessionOverrides), pitches: buildPitches(items) };
+    return { session: buildSession(sessionOverrides), pitches: buildPitches(items), events: [] };
 }

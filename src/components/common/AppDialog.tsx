@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { RADIUS, SPACE } from '../../styles/theme';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
@@ -17,6 +17,9 @@ interface AppDialogProps {
 
 /** Open for as long as it is mounted. */
 export function AppDialog({ title, onCancel, cancelText = 'Cancel', confirm, children }: AppDialogProps) {
+    // A Paper dialog does not move for the keyboard.
+    useEffect(() => Keyboard.dismiss(), []);
+
     return (
         <Portal>
             <Dialog visible onDismiss={onCancel} style={styles.dialog}>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatDate, type IsoDate } from '../../domain/calendar';
 import { createThemedStyles, RADIUS, SIZE, SPACE, useColors } from '../../styles/theme';
 import { AppDialog } from './AppDialog';
@@ -19,11 +19,6 @@ export function DateField({ value, onChange }: DateFieldProps) {
     const colors = useColors();
     const [isOpen, setIsOpen] = useState(false);
 
-    function openCalendar() {
-        Keyboard.dismiss();
-        setIsOpen(true);
-    }
-
     function selectDate(date: IsoDate) {
         onChange(date);
         setIsOpen(false);
@@ -31,7 +26,12 @@ export function DateField({ value, onChange }: DateFieldProps) {
 
     return (
         <Field label="Date">
-            <Touchable aria-label={`Date, ${formatDate(value)}`} onPress={openCalendar} style={styles.input} testID="date-field">
+            <Touchable
+                aria-label={`Date, ${formatDate(value)}`}
+                onPress={() => setIsOpen(true)}
+                style={styles.input}
+                testID="date-field"
+            >
                 <AppText>{formatDate(value)}</AppText>
                 <AppIcon name="calendar-outline" color={colors.primary} />
             </Touchable>

@@ -29,7 +29,8 @@ export function OutingRow({ outing: { session, pitches }, isShown, onPress, test
 
     return (
         <Touchable
-            aria-label={joinDetails(date, details, `${strikePercent} strikes`, isShown && 'shown')}
+            accessibilityHint="Opens this session"
+            accessibilityState={{ selected: isShown }}
             onPress={onPress}
             style={[styles.row, isShown && styles.shownRow]}
             testID={testID}

@@ -1,3 +1,5 @@
 export { useCellStyle } from './cellStyles';
 export { HeatGrid } from './HeatGrid';
+export { MiniGrid } from './MiniGrid';
 export { ZoneGrid } from './ZoneGrid';
+export { ZonePicker } from './ZonePicker';

@@ -3,6 +3,7 @@ import { PITCHER_LIMIT_MESSAGE, type Pitcher } from '../../domain/pitcher';
 import { useAppSelector } from '../../state/hooks';
 import { selectCurrentPitcher, selectIsAtPitcherLimit } from '../../state/pitchers/pitcherSelectors';
 import { SPACE } from '../../styles/theme';
+import { WorkloadCard } from '../armCare';
 import { ActionButton, AppText, Columns, type ActionButtonProps } from '../common';
 import { NewSessionButton } from './NewSessionButton';
 import { PitcherDetail } from './PitcherDetail';
@@ -30,9 +31,15 @@ export function PitcherList({ pitchers, addAction }: PitcherListProps) {
             )}
         </View>
     );
+    const details = currentPitcher && (
+        <>
+            <PitcherDetail pitcher={currentPitcher} />
+            <WorkloadCard pitcher={currentPitcher} />
+        </>
+    );
     return (
         <>
-            <Columns first={list} second={currentPitcher && <PitcherDetail pitcher={currentPitcher} />} />
+            <Columns first={list} second={details} />
             {currentPitcher && <NewSessionButton pitcher={currentPitcher} />}
         </>
     );

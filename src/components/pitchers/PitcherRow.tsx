@@ -1,10 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { formatQuantity } from '../../domain/format';
 import { describePitcher, getInitials, type Pitcher } from '../../domain/pitcher';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { useToday } from '../../hooks/useToday';
 import { setCurrentPitcher } from '../../state/appState/appStateThunks';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectPitcherOutings } from '../../state/sessions/sessionSelectors';
+import { selectAvailability } from '../../state/workload/workloadSelectors';
 import { createThemedStyles, RADIUS, SIZE, SPACE, useColors } from '../../styles/theme';
+import { AvailabilityChip } from '../armCare';
 import { AppIcon, AppText, Fill, Row, Touchable } from '../common';
 import { PitcherSwipeActions } from './PitcherSwipeActions';
 
@@ -41,12 +45,19 @@ export function PitcherRow({ pitcher, isCurrent }: PitcherRowProps) {
                         <AppText variant="caption" isMuted>
                             {formatQuantity(sessionCount, 'session')}
                         </AppText>
+                        <TodayAvailability pitcherId={pitcher.id} />
                     </Row>
                 </Fill>
                 <AppIcon name={isCurrent ? 'check-circle' : 'chevron-right'} color={colors.primary} />
             </Touchable>
         </PitcherSwipeActions>
     );
+}
+
+function TodayAvailability({ pitcherId }: { pitcherId: string }) {
+    const today = useToday();
+    const availability = useFocusedSelector((state) => selectAvailability(state, pitcherId, today));
+    return <AvailabilityChip availability={availability} testID="availability" />;
 }
 
 const useStyles = createThemedStyles((colors) =>

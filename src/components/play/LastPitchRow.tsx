@@ -1,21 +1,82 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { joinDetails } from '../../domain/format';
 import { describePitch } from '../../domain/pitch';
-import { selectLastPitch } from '../../state/charting/chartingSelectors';
-import { undoLastEntry } from '../../state/charting/chartingThunks';
+import type { Session } from '../../domain/session';
+import { describeEvent } from '../../domain/sessionEvent';
+import { selectLastOutcomeName, selectLastPitch, selectTrailingEvent } from '../../state/charting/chartingSelectors';
+import { flipLastPitch, undoLastEntry } from '../../state/charting/correctionThunks';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { AppText, Fill, Row } from '../common';
+import { createThemedStyles, RADIUS, SIZE, SPACE, useColors } from '../../styles/theme';
+import { AppIcon, AppText, Row, Touchable } from '../common';
 import { PanelButton } from './PanelButton';
 
-export function LastPitchRow() {
+interface LastPitchRowProps {
+    session: Session;
+}
+
+export function LastPitchRow({ session }: LastPitchRowProps) {
+    const styles = useStyles();
+    const colors = useColors();
     const dispatch = useAppDispatch();
-    const lastPitch = useAppSelector(selectLastPitch);
     return (
-        <Row>
-            <Fill>
-                <AppText variant="label" fitsBox testID="last-pitch">
-                    {lastPitch ? describePitch(lastPitch) : 'Tap where the pitch crossed'}
-                </AppText>
-            </Fill>
+        <Row style={styles.row}>
+            <Touchable
+                accessibilityHint="Opens the pitch log"
+                onPress={() => router.navigate(`/session/${session.id}/log`)}
+                style={styles.line}
+                testID="open-live-log"
+            >
+                <LastPitchText session={session} />
+                <AppIcon name="chevron-right" color={colors.mutedText} size={18} />
+            </Touchable>
+            <PanelButton
+                text="Flip"
+                aria-label="Flip the last pitch between strike and ball"
+                icon="swap-vertical"
+                isCompact
+                onPress={() => dispatch(flipLastPitch())}
+                testID="flip"
+            />
             <PanelButton text="Undo" icon="undo" isCompact onPress={() => dispatch(undoLastEntry())} testID="undo" />
         </Row>
     );
 }
+
+function LastPitchText({ session }: LastPitchRowProps) {
+    const styles = useStyles();
+    const colors = useColors();
+    const lastPitch = useAppSelector(selectLastPitch);
+    const trailingEvent = useAppSelector(selectTrailingEvent);
+    const outcomeName = useAppSelector(selectLastOutcomeName);
+
+    const pitchText = lastPitch ? joinDetails(describePitch(lastPitch), outcomeName) : 'Tap where the pitch crossed';
+    return (
+        <AppText
+            variant="smallLabel"
+            color={outcomeName || trailingEvent ? colors.warningText : colors.text}
+            fitsBox
+            numberOfLines={2}
+            style={styles.text}
+            testID="last-pitch"
+        >
+            {trailingEvent ? describeEvent(trailingEvent) : pitchText}
+        </AppText>
+    );
+}
+
+const useStyles = createThemedStyles((colors) =>
+    StyleSheet.create({
+        row: { gap: 6 },
+        line: {
+            flex: 1,
+            height: SIZE.touchTarget,
+            flexDirection: 'row',
+            alignItems: 'center',
+            paddingLeft: SPACE.sm,
+            borderRadius: RADIUS.panel,
+            backgroundColor: colors.tint,
+        },
+        text: { flex: 1 },
+    })
+);

@@ -4,6 +4,8 @@ import type { Session } from '../../domain/session';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { SPACE } from '../../styles/theme';
 import { Fill, Row } from '../common';
+import { CallButtons } from './game/CallButtons';
+import { EndInningButton } from './game/EndInningButton';
 import { LastPitchRow } from './LastPitchRow';
 import { LiveSessionEffects } from './LiveSessionEffects';
 import { LiveStatistics } from './LiveStatistics';
@@ -26,12 +28,14 @@ export function LiveSession({ pitcher, session }: LiveSessionProps) {
             <View style={[styles.body, isTablet && styles.tabletBody]}>
                 {isTablet && <LiveStatistics />}
                 <View style={styles.controls}>
-                    <LastPitchRow />
+                    <LastPitchRow session={session} />
                     <TypeButtons />
                     <Pad />
                     <Row>
                         <StrikeToggle />
+                        {session.tracksCount && <EndInningButton />}
                     </Row>
+                    {session.tracksCount && <CallButtons />}
                 </View>
             </View>
         </Fill>

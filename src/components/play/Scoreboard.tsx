@@ -7,6 +7,9 @@ import { selectRunningTotals } from '../../state/charting/chartingSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { SCOREBOARD, SPACE } from '../../styles/theme';
 import { AppText, Fill, Row, ScoreboardFigure } from '../common';
+import { ChangePitcherButton } from './game/ChangePitcherButton';
+import { CountButton } from './game/CountButton';
+import { WorkloadLine } from './game/WorkloadLine';
 import { ScoreboardButton } from './ScoreboardButton';
 
 /** A longer name is set smaller and may take two lines. */
@@ -20,6 +23,7 @@ interface ScoreboardProps {
 export function Scoreboard({ pitcher, session }: ScoreboardProps) {
     const insets = useSafeAreaInsets();
     const endSession = useEndSession();
+    const hasReliever = useAppSelector((state) => state.pitchers.length > 1);
     const isLongName = pitcher.name.length > MAX_SINGLE_LINE_NAME_LENGTH;
 
     return (
@@ -41,11 +45,14 @@ export function Scoreboard({ pitcher, session }: ScoreboardProps) {
                         {describeSession(session)}
                     </AppText>
                 </Fill>
+                {session.kind === 'game' && hasReliever && <ChangePitcherButton session={session} />}
                 <ScoreboardButton text="End session" onPress={endSession} testID="end-session" />
             </Row>
             <Row style={styles.figureRow}>
+                {session.tracksCount && <CountButton />}
                 <RunningTotals />
             </Row>
+            <WorkloadLine />
         </View>
     );
 }
@@ -63,7 +70,7 @@ function RunningTotals() {
 
 const styles = StyleSheet.create({
     scoreboard: { backgroundColor: SCOREBOARD.navy },
-    titleRow: { height: 56, paddingLeft: SPACE.md, paddingRight: SPACE.sm },
+    titleRow: { height: 54, paddingLeft: SPACE.md, paddingRight: SPACE.sm },
     longName: { fontSize: 14, lineHeight: 16 },
-    figureRow: { height: 54, alignItems: 'flex-start', gap: 0, paddingHorizontal: SPACE.sm },
+    figureRow: { height: 52, alignItems: 'flex-start', gap: 0, paddingHorizontal: SPACE.sm },
 });

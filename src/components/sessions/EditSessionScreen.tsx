@@ -1,54 +1,46 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import { sessionDetailsSchema } from '../../domain/fields';
+import { editSessionFormSchema } from '../../domain/fields';
 import { formatPitchCount, joinDetails } from '../../domain/format';
 import type { Outing } from '../../domain/outing';
 import { SESSION_KIND_NAMES } from '../../domain/session';
-import { useConfirmation } from '../../hooks/useConfirmation';
 import { useForm } from '../../hooks/useForm';
-import { useAppDispatch, useAppStore } from '../../state/hooks';
+import { useAppDispatch, useInitialSelector } from '../../state/hooks';
 import { selectOuting } from '../../state/sessions/sessionSelectors';
-import { deleteSession, updateSession } from '../../state/sessions/sessionThunks';
-import { ActionButton, AppText, DateField, FormScreen, NotFoundScreen } from '../common';
+import { updateSession } from '../../state/sessions/sessionThunks';
+import { AppText, DateField, FormScreen, NotFoundScreen, TextField } from '../common';
 import { CommentField } from './CommentField';
+import { DeleteSessionButton } from './DeleteSessionButton';
 
 export function EditSessionScreen() {
     const { id } = useLocalSearchParams<{ id: string }>();
-    const { getState } = useAppStore();
-    // Read once, so that the form stays on screen while it closes after a deletion.
-    const [outing] = useState(() => selectOuting(getState(), id));
+    const outing = useInitialSelector((state) => selectOuting(state, id));
     return outing ? <EditSessionForm outing={outing} /> : <NotFoundScreen />;
 }
 
-function EditSessionForm({ outing: { session, pitches } }: { outing: Outing }) {
+function EditSessionForm({ outing }: { outing: Outing }) {
+    const { id, kind, status, date, comment, officialPitchCount } = outing.session;
     const dispatch = useAppDispatch();
-    const requestConfirmation = useConfirmation();
-    const form = useForm(sessionDetailsSchema, session);
+    const form = useForm(editSessionFormSchema, { date, comment, officialPitchCount: String(officialPitchCount ?? '') });
     const { values, errors, setValue } = form;
-
-    async function confirmDeletion() {
-        const isConfirmed = await requestConfirmation({
-            title: 'Delete this session?',
-            message: 'Its pitches are deleted too. This cannot be undone.',
-            confirmText: 'Delete',
-            isDestructive: true,
-        });
-        if (isConfirmed && (await dispatch(deleteSession(session.id)))) form.markComplete();
-    }
+    const chartedPitches = formatPitchCount(outing.pitches.length);
 
     return (
-        <FormScreen title="Edit session" form={form} onSave={(changes) => dispatch(updateSession(session.id, changes))}>
-            <AppText variant="title">{joinDetails(SESSION_KIND_NAMES[session.kind], formatPitchCount(pitches.length))}</AppText>
-            <DateField value={values.date} onChange={(date) => setValue('date', date)} />
-            <CommentField value={values.comment} error={errors.comment} onChange={(comment) => setValue('comment', comment)} />
-            <ActionButton
-                mode="text"
-                text="Delete session"
-                icon="delete-outline"
-                isDestructive
-                onPress={confirmDeletion}
-                testID="delete-session"
-            />
+        <FormScreen title="Edit session" form={form} onSave={(changes) => dispatch(updateSession(id, changes))}>
+            <AppText variant="title">{joinDetails(SESSION_KIND_NAMES[kind], chartedPitches)}</AppText>
+            <DateField value={values.date} onChange={(newDate) => setValue('date', newDate)} />
+            <CommentField value={values.comment} error={errors.comment} onChange={(text) => setValue('comment', text)} />
+            {kind === 'game' && status === 'complete' && (
+                <TextField
+                    label="Official pitch count (optional)"
+                    hint={`The scorer’s count takes the place of this session’s ${chartedPitches} for the day’s total and rest. Percentages do not change.`}
+                    value={values.officialPitchCount}
+                    error={errors.officialPitchCount}
+                    onChangeText={(text) => setValue('officialPitchCount', text)}
+                    inputMode="numeric"
+                    testID="official-count"
+                />
+            )}
+            <DeleteSessionButton outing={outing} onDeleted={form.markComplete} />
         </FormScreen>
     );
 }

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import * as z from 'zod/mini';
 import { toIsoDate } from '../../domain/calendar';
-import { sessionDetailsSchema } from '../../domain/fields';
+import { newSessionFormSchema } from '../../domain/fields';
 import { SESSION_KIND_NAMES, SESSION_KINDS } from '../../domain/session';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
@@ -9,10 +8,8 @@ import { useStartSession } from '../../hooks/useStartSession';
 import { returnToTab } from '../../navigation';
 import { useAppSelector } from '../../state/hooks';
 import { selectPitcher } from '../../state/pitchers/pitcherSelectors';
-import { AppText, ChoiceGroup, DateField, FormScreen, NotFoundScreen } from '../common';
+import { AppText, ChoiceGroup, DateField, FormScreen, NotFoundScreen, SwitchRow } from '../common';
 import { CommentField } from './CommentField';
-
-const newSessionSchema = z.extend(sessionDetailsSchema, { kind: z.enum(SESSION_KINDS) });
 
 const KIND_CHOICES = SESSION_KINDS.map((kind) => ({ value: kind, text: SESSION_KIND_NAMES[kind], testID: `kind-${kind}` }));
 
@@ -23,7 +20,8 @@ export function NewSessionScreen() {
     const pitcher = useAppSelector((state) => selectPitcher(state, id));
     const { getCurrentTime } = useServices();
     const startSession = useStartSession();
-    const form = useForm(newSessionSchema, { kind: 'game', comment: null, date: toIsoDate(getCurrentTime()) });
+    const { tracksCount } = useAppSelector((state) => state.settings);
+    const form = useForm(newSessionFormSchema, { kind: 'game', comment: null, date: toIsoDate(getCurrentTime()), tracksCount });
     const { values, errors, setValue } = form;
 
     if (!pitcher) return <NotFoundScreen />;
@@ -39,6 +37,16 @@ export function NewSessionScreen() {
             />
             <DateField value={values.date} onChange={(date) => setValue('date', date)} />
             <CommentField value={values.comment} error={errors.comment} onChange={(comment) => setValue('comment', comment)} />
+            {values.kind === 'game' && (
+                <SwitchRow
+                    icon="scoreboard-outline"
+                    title="Track the count"
+                    description="Balls, strikes, batters and innings"
+                    value={values.tracksCount}
+                    onChange={(isOn) => setValue('tracksCount', isOn)}
+                    testID="track-count"
+                />
+            )}
         </FormScreen>
     );
 }

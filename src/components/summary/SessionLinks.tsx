@@ -9,6 +9,12 @@ export function SessionLinks({ review }: ReviewProps) {
         <Card>
             <View>
                 <ActionRow
+                    icon="format-list-numbered"
+                    title="Pitch log"
+                    onPress={() => router.push(`/session/${id}/log`)}
+                    testID="open-log"
+                />
+                <ActionRow
                     icon="pencil-outline"
                     title="Edit session"
                     onPress={() => router.push(`/session/${id}/edit`)}

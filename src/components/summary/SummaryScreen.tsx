@@ -4,6 +4,7 @@ import { buildTypeTable } from '../../domain/statistics/totals';
 import { Card, Columns } from '../common';
 import { PitchTable, ReviewScreen, SnapshotActions, SnapshotArea, type ReviewProps } from '../review';
 import { ComparisonCard } from './ComparisonCard';
+import { GameCard } from './GameCard';
 import { SessionLinks } from './SessionLinks';
 import { SummaryHeading } from './SummaryHeading';
 
@@ -29,6 +30,7 @@ const SummaryContent = memo(function SummaryContent({ review }: ReviewProps) {
     const details = (
         <>
             <SnapshotActions viewRef={snapshotRef} testIDName="snapshot" />
+            <GameCard outing={outing} />
             <SessionLinks review={review} />
         </>
     );

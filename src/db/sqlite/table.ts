@@ -1,4 +1,4 @@
-import type { Collection, SingleRow } from '../database';
+import type { Collection, SessionCollection, SingleRow } from '../database';
 import type { SqlConnection } from './connection';
 
 // Rows cross the native boundary as one JSON string, so any number of rows costs a single statement.
@@ -52,6 +52,15 @@ export function createCollection<Row>(connection: SqlConnection, table: TableDef
         },
         async remove(id) {
             await connection.runStatement(`DELETE FROM ${table.name} WHERE id = ?1`, [id]);
+        },
+    };
+}
+
+export function createSessionCollection<Row>(connection: SqlConnection, table: TableDefinition<Row>): SessionCollection<Row> {
+    return {
+        ...createCollection(connection, table),
+        async removeBySession(sessionId) {
+            await connection.runStatement(`DELETE FROM ${table.name} WHERE sessionId = ?1`, [sessionId]);
         },
     };
 }

@@ -1,7 +1,9 @@
 import type { AppState } from '../../domain/appState';
+import type { WorkloadEntry } from '../../domain/armCare/workload';
 import type { Pitch } from '../../domain/pitch';
 import type { Pitcher } from '../../domain/pitcher';
 import type { Session } from '../../domain/session';
+import type { SessionEvent } from '../../domain/sessionEvent';
 import type { Settings } from '../../domain/settings';
 import type { TableDefinition } from './table';
 
@@ -30,6 +32,10 @@ export const SESSIONS: TableDefinition<Session> = {
         startedAt: 'scalar',
         endedAt: 'scalar',
         stalePromptAt: 'scalar',
+        gameId: 'scalar',
+        tracksCount: 'boolean',
+        startSituation: 'json',
+        officialPitchCount: 'scalar',
     },
 };
 
@@ -42,9 +48,20 @@ export const PITCHES: TableDefinition<Pitch> = {
         type: 'scalar',
         zone: 'scalar',
         isStrike: 'boolean',
+        call: 'scalar',
         recordedAt: 'scalar',
     },
     orderBy: 'sessionId, seq',
+};
+
+export const EVENTS: TableDefinition<SessionEvent> = {
+    name: 'events',
+    columns: { id: 'scalar', sessionId: 'scalar', afterSeq: 'scalar', details: 'json', recordedAt: 'scalar' },
+};
+
+export const WORKLOAD: TableDefinition<WorkloadEntry> = {
+    name: 'workload',
+    columns: { id: 'scalar', pitcherId: 'scalar', date: 'scalar', pitchCount: 'scalar', gameId: 'scalar' },
 };
 
 export const APP_STATE: TableDefinition<AppState> = {
@@ -58,5 +75,6 @@ export const SETTINGS: TableDefinition<Settings> = {
         appearance: 'scalar',
         isSoundOn: 'boolean',
         isHapticsOn: 'boolean',
+        tracksCount: 'boolean',
     },
 };

@@ -1,7 +1,7 @@
 import type { Tables } from '../database';
 import type { SqlConnection } from './connection';
-import { buildInsert, createCollection, createSingleRow } from './table';
-import { APP_STATE, PITCHERS, PITCHES, SESSIONS, SETTINGS } from './tableDefinitions';
+import { buildInsert, createCollection, createSessionCollection, createSingleRow } from './table';
+import { APP_STATE, EVENTS, PITCHERS, PITCHES, SESSIONS, SETTINGS, WORKLOAD } from './tableDefinitions';
 
 const ACTIVE_SESSION_ID = `(SELECT id FROM sessions WHERE status = 'active')`;
 const LAST_SEQ = `(SELECT coalesce(max(seq), 0) FROM pitches WHERE sessionId = ${ACTIVE_SESSION_ID})`;
@@ -14,7 +14,7 @@ export function createTables(connection: SqlConnection): Tables {
         pitchers: createCollection(connection, PITCHERS),
         sessions: createCollection(connection, SESSIONS),
         pitches: {
-            ...createCollection(connection, PITCHES),
+            ...createSessionCollection(connection, PITCHES),
             async append(pitch) {
                 const rowCount = await connection.runStatement(APPEND_PITCH, [JSON.stringify([pitch])]);
                 if (rowCount === 0) throw new Error(`Cannot append a pitch: sessionId ${pitch.sessionId} is not active`);
@@ -23,6 +23,8 @@ export function createTables(connection: SqlConnection): Tables {
                 await connection.runStatement(REMOVE_LAST_PITCH, [sessionId]);
             },
         },
+        events: createSessionCollection(connection, EVENTS),
+        workload: createCollection(connection, WORKLOAD),
         settings: createSingleRow(connection, SETTINGS),
         appState: createSingleRow(connection, APP_STATE),
     };

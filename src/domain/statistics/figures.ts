@@ -13,3 +13,17 @@ export interface TypeTable {
     columns: string[];
     rows: { type: PitchType; values: (string | number)[] }[];
 }
+
+export interface Totals {
+    pitchCount: number;
+    strikeCount: number;
+    ballCount: number;
+    strikePercent: string;
+    /** 0 to 1, for drawing; 0 for an empty set. */
+    strikeRate: number;
+}
+
+/** The totals of one part of a session, such as an inning. */
+export interface Split extends Totals {
+    label: string;
+}

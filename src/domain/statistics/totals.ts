@@ -3,16 +3,7 @@ import { formatPercent } from '../format';
 import type { Outing } from '../outing';
 import type { Pitch } from '../pitch';
 import { PITCH_TYPES, type PitchType } from '../pitchTypes';
-import type { TypeTable } from './figures';
-
-export interface Totals {
-    pitchCount: number;
-    strikeCount: number;
-    ballCount: number;
-    strikePercent: string;
-    /** 0 to 1, for drawing; 0 for an empty set. */
-    strikeRate: number;
-}
+import type { Totals, TypeTable } from './figures';
 
 export function computeTotals(pitches: readonly Pitch[]): Totals {
     const pitchCount = pitches.length;

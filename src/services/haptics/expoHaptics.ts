@@ -5,6 +5,7 @@ import type { HapticPattern, Haptics } from './haptics';
 const PATTERNS: Record<HapticPattern, () => Promise<void>> = {
     strike: () => impactAsync(ImpactFeedbackStyle.Heavy),
     ball: () => notificationAsync(NotificationFeedbackType.Warning),
+    limit: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
 export const expoHaptics: Haptics = { play: (pattern) => PATTERNS[pattern]() };

@@ -1,6 +1,6 @@
 import type { PitchResult } from '../../domain/pitch';
 
-export type HapticPattern = PitchResult;
+export type HapticPattern = PitchResult | 'limit';
 
 export interface Haptics {
     play(pattern: HapticPattern): Promise<void>;

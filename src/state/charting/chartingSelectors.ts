@@ -1,5 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { derivePlays, OUTCOME_NAMES } from '../../domain/plays';
+import { GAME_START } from '../../domain/situation';
 import { computeTotals } from '../../domain/statistics/totals';
+import { findTrailingEvent } from '../../domain/timeline';
 import { selectActiveOuting } from '../sessions/sessionSelectors';
 import type { RootState } from '../store';
 
@@ -8,3 +11,18 @@ export const selectChosenType = (state: RootState) => state.charting.pendingType
 export const selectLastPitch = (state: RootState) => selectActiveOuting(state)?.pitches.at(-1);
 
 export const selectRunningTotals = createSelector([selectActiveOuting], (outing) => computeTotals(outing?.pitches ?? []));
+
+export const selectTrailingEvent = createSelector([selectActiveOuting], (outing) => outing && findTrailingEvent(outing));
+
+const selectLastPlay = createSelector([selectActiveOuting], (outing) =>
+    outing?.session.tracksCount ? derivePlays(outing).at(-1) : undefined
+);
+
+export const selectSituation = (state: RootState) =>
+    selectLastPlay(state)?.after ?? selectActiveOuting(state)?.session.startSituation ?? GAME_START;
+
+/** "Strikeout" or "Walk" if the last entry ended a plate appearance that way. */
+export function selectLastOutcomeName(state: RootState): string | undefined {
+    const outcome = selectLastPlay(state)?.outcome;
+    return outcome ? OUTCOME_NAMES[outcome] : undefined;
+}

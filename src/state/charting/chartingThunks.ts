@@ -2,8 +2,9 @@ import type { NewPitch } from '../../domain/pitch';
 import type { PitchType } from '../../domain/pitchTypes';
 import { isInStrikeZone, type Zone } from '../../domain/zones';
 import { commitAppState } from '../appState/appStateThunks';
-import { lastPitchRemoved, pitchRecorded } from '../pitches/pitchesSlice';
-import { selectActiveOuting, selectActiveSession } from '../sessions/sessionSelectors';
+import { pitchRecorded } from '../pitches/pitchesSlice';
+import { selectActiveSession } from '../sessions/sessionSelectors';
+import { selectLiveWorkload } from '../workload/workloadSelectors';
 import { queueWrite, type WriteThunk } from '../writes';
 import { selectChosenType, selectLastPitch } from './chartingSelectors';
 import { strikeToggleSet, typeChosen, typeWriteSettled } from './chartingSlice';
@@ -31,23 +32,14 @@ export function recordPitch(zone: Zone): WriteThunk {
         const isStored = await dispatch(
             queueWrite('Pitch not saved', async () => {
                 const isStrike = isStrikeToggleOn || isInStrikeZone(zone);
-                const pitch: NewPitch = { id: createId(), sessionId: session.id, type, zone, isStrike, recordedAt };
+                const pitch: NewPitch = { id: createId(), sessionId: session.id, type, zone, isStrike, call: null, recordedAt };
                 await database.pitches.append(pitch);
                 const storedPitch = { ...pitch, seq: (selectLastPitch(getState())?.seq ?? 0) + 1 };
                 dispatch(pitchRecorded(storedPitch));
-                dispatch(signalResult(storedPitch));
+                dispatch(signalResult(storedPitch, { warnsOfLimit: selectLiveWorkload(getState())?.needsAlert }));
             })
         );
         if (!isStored && isStrikeToggleOn) dispatch(strikeToggleSet(true));
         return isStored;
     };
-}
-
-export function undoLastEntry(): WriteThunk {
-    return queueWrite('Undo not saved', async (dispatch, getState, { database }) => {
-        const outing = selectActiveOuting(getState());
-        if (!outing || outing.pitches.length === 0) return;
-        await database.pitches.removeLast(outing.session.id);
-        dispatch(lastPitchRemoved(outing.session.id));
-    });
 }

@@ -4,13 +4,13 @@ import type { AppThunk } from '../store';
 import { flashStarted } from './chartingSlice';
 
 /** Signals the result of a stored pitch to the eye, the ear, the hand and the screen reader. */
-export function signalResult(pitch: Pitch): AppThunk {
+export function signalResult(pitch: Pitch, { warnsOfLimit = false } = {}): AppThunk {
     return (dispatch, getState, { sound, haptics, announceText }) => {
         const { isSoundOn, isHapticsOn } = getState().settings;
         const result = getResult(pitch);
         dispatch(flashStarted({ zone: pitch.zone, result }));
         if (isSoundOn) runBestEffort(() => sound.play(result));
-        if (isHapticsOn) runBestEffort(() => haptics.play(result));
+        if (isHapticsOn) runBestEffort(() => haptics.play(warnsOfLimit ? 'limit' : result));
         runBestEffort(() => announceText(describePitchAloud(pitch)));
     };
 }

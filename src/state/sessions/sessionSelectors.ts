@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Outing } from '../../domain/outing';
-import { findSessionOverLimit } from '../../domain/session';
+import { MAX_SESSIONS_PER_PITCHER } from '../../domain/session';
 import { selectPitcher } from '../pitchers/pitcherSelectors';
 import type { RootState } from '../store';
 
@@ -8,8 +8,13 @@ const EMPTY_LIST: readonly never[] = [];
 
 /** Newest first. */
 export const selectOutings = createSelector(
-    [(state: RootState) => state.sessions, (state: RootState) => state.pitches],
-    (sessions, pitches): Outing[] => sessions.map((session) => ({ session, pitches: pitches[session.id] ?? EMPTY_LIST }))
+    [(state: RootState) => state.sessions, (state: RootState) => state.pitches, (state: RootState) => state.events],
+    (sessions, pitches, events): Outing[] =>
+        sessions.map((session) => ({
+            session,
+            pitches: pitches[session.id] ?? EMPTY_LIST,
+            events: events[session.id] ?? EMPTY_LIST,
+        }))
 );
 
 export const selectOuting = (state: RootState, sessionId: string | null) =>
@@ -27,9 +32,9 @@ export const selectActiveSession = (state: RootState) => selectActiveOuting(stat
 export const selectActivePitcher = (state: RootState) => selectPitcher(state, selectActiveSession(state)?.pitcherId);
 
 /** The session that a new one for this pitcher removes. An empty active session is discarded first, so it is not counted. */
-export function selectSessionOverLimit(state: RootState, pitcherId: string) {
+export function selectOutingOverLimit(state: RootState, pitcherId: string) {
     const keptOutings = selectPitcherOutings(state, pitcherId).filter(
         ({ session, pitches }) => session.status === 'complete' || pitches.length > 0
     );
-    return findSessionOverLimit(keptOutings.map(({ session }) => session));
+    return keptOutings[MAX_SESSIONS_PER_PITCHER - 1];
 }

@@ -1,5 +1,6 @@
 import { CHARTING } from './001-charting';
 import { SETTINGS } from './002-settings';
+import { GAME_DAY } from './003-game-day';
 
 /** Entry n raises `user_version` to n + 1. Append only: a released migration never changes. */
-export const MIGRATIONS: readonly (readonly string[])[] = [CHARTING, SETTINGS];
+export const MIGRATIONS: readonly (readonly string[])[] = [CHARTING, SETTINGS, GAME_DAY];

@@ -1,0 +1,1 @@
+export { WorkloadFormScreen as default } from '../../../../src/components/armCare';

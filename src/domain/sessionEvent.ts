@@ -1,0 +1,34 @@
+import type { IsoDateTime } from './calendar';
+import { joinDetails } from './format';
+import { formatCount, type Count } from './situation';
+
+export type EventDetails =
+    | { kind: 'endInning' | 'nextBatter' | 'intentionalWalk' }
+    /** A null part is left as the pitches made it. */
+    | { kind: 'setSituation'; count: Count | null; inning: number | null };
+
+/** Something that happened between pitches. */
+export interface SessionEvent {
+    id: string;
+    sessionId: string;
+    /** The `seq` of the pitch before it, or 0. */
+    afterSeq: number;
+    details: EventDetails;
+    recordedAt: IsoDateTime;
+}
+
+export function describeEvent({ details }: SessionEvent): string {
+    switch (details.kind) {
+        case 'endInning':
+            return 'Inning ended';
+        case 'nextBatter':
+            return 'Next batter';
+        case 'intentionalWalk':
+            return 'Intentional walk';
+        case 'setSituation':
+            return joinDetails(
+                details.count && `Count set to ${formatCount(details.count)}`,
+                details.inning !== null && `Inning set to ${details.inning}`
+            );
+    }
+}
