@@ -5,6 +5,7 @@ import { startApp } from '../src/startApp';
 import { createBrowserAlbum } from './standIns/browserAlbum';
 import { createBrowserAnnouncer } from './standIns/browserAnnouncer';
 import { createBrowserDatabaseFile } from './standIns/browserDatabaseFile';
+import { browserVoice } from './standIns/browserVoice';
 
 const parameters = new URLSearchParams(window.location.search);
 
@@ -15,5 +16,6 @@ startApp({
     ...createCommonServices(),
     databaseFile: createBrowserDatabaseFile({ loadsSample: parameters.has('sample') }),
     album: createBrowserAlbum(parameters.get('album')),
+    voice: browserVoice,
     announceText: createBrowserAnnouncer(),
 });

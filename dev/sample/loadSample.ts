@@ -1,4 +1,4 @@
-import { insertAppData } from '../../src/db/appData';
+import { replaceAppData } from '../../src/db/appData';
 import type { SqlConnection } from '../../src/db/sqlite/connection';
 import { openSqliteDatabase } from '../../src/db/sqlite/sqliteDatabase';
 import { createSampleData } from './sampleData';
@@ -7,6 +7,6 @@ export async function loadSampleIfEmpty(connection: SqlConnection): Promise<void
     const database = await openSqliteDatabase(connection);
     await database.runTransaction(async (tables) => {
         const isEmpty = (await tables.pitchers.list()).length === 0;
-        if (isEmpty) await insertAppData(tables, createSampleData(new Date()));
+        if (isEmpty) await replaceAppData(tables, createSampleData(new Date()));
     });
 }

@@ -1,7 +1,8 @@
 import type { AppState } from '../domain/appState';
 import type { WorkloadEntry } from '../domain/armCare/workload';
-import type { NewPitch, Pitch } from '../domain/pitch';
+import type { Pitch } from '../domain/pitch';
 import type { Pitcher } from '../domain/pitcher';
+import type { Plan } from '../domain/plans/plan';
 import type { Session } from '../domain/session';
 import type { SessionEvent } from '../domain/sessionEvent';
 import type { Settings } from '../domain/settings';
@@ -25,7 +26,7 @@ export interface SessionCollection<Row> extends Collection<Row> {
 
 interface PitchCollection extends Omit<SessionCollection<Pitch>, 'remove'> {
     /** Stores the pitch with the next `seq`. Rejects unless its session is active. */
-    append(pitch: NewPitch): Promise<void>;
+    append(pitch: Omit<Pitch, 'seq'>): Promise<void>;
     /** Does nothing if the session is complete or has no pitches. */
     removeLast(sessionId: string): Promise<void>;
 }
@@ -37,6 +38,7 @@ export interface Tables {
     pitches: PitchCollection;
     events: SessionCollection<SessionEvent>;
     workload: Collection<WorkloadEntry>;
+    plans: Collection<Plan>;
     settings: SingleRow<Settings>;
     appState: SingleRow<AppState>;
 }

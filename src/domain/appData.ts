@@ -2,6 +2,7 @@ import type { AppState } from './appState';
 import type { WorkloadEntry } from './armCare/workload';
 import type { Pitch } from './pitch';
 import type { Pitcher } from './pitcher';
+import type { Plan } from './plans/plan';
 import type { Session } from './session';
 import type { SessionEvent } from './sessionEvent';
 import type { Settings } from './settings';
@@ -11,6 +12,7 @@ export interface Metadata {
     pitchers: Pitcher[];
     sessions: Session[];
     workload: WorkloadEntry[];
+    plans: Plan[];
     settings: Settings;
     appState: AppState;
 }

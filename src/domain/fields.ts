@@ -1,6 +1,8 @@
 import * as z from 'zod/mini';
 import { HANDS, LEVELS, SPORTS } from './pitcher';
-import { SESSION_KINDS } from './session';
+import { PITCH_LABELS, PITCH_TYPES } from './pitchTypes';
+import { MAX_PLAN_STEPS, MAX_STEP_PITCHES } from './plans/plan';
+import { PLAN_TARGETS } from './plans/targets';
 
 const MAX_NAME_LENGTH = 30;
 const MAX_NOTE_LENGTH = 200;
@@ -26,46 +28,28 @@ export const noteSchema = z.pipe(
     z.transform((text) => text || null)
 );
 
+export const pitchLabelsSchema = z
+    .record(z.enum(PITCH_TYPES), z.enum(PITCH_LABELS))
+    .check(z.refine((labels) => new Set(Object.values(labels)).size === PITCH_TYPES.length, 'Two buttons have the same label'));
+
 export const pitcherDetailsSchema = z.object({
     name: nameSchema,
     throws: z.enum(HANDS),
     sport: z.enum(SPORTS),
     level: z.nullable(z.enum(LEVELS)),
     notes: noteSchema,
+    pitchLabels: pitchLabelsSchema,
 });
 
 export const dateSchema = z.iso.date('Not a real date');
 
-const MAX_TYPED_PITCH_COUNT = 300;
+export const stepPitchCountSchema = z.int().check(z.gte(1), z.lte(MAX_STEP_PITCHES));
 
-/** A whole number as typed. NFKC turns the full-width digits of East Asian keyboards into ASCII. */
-function createPitchCountSchema(minimum: number) {
-    const message = `Enter a whole number from ${minimum} to ${MAX_TYPED_PITCH_COUNT}`;
-    const isInRange = (text: string) => /^\d+$/.test(text) && Number(text) >= minimum && Number(text) <= MAX_TYPED_PITCH_COUNT;
-    return z.string().check(
-        z.trim(),
-        z.normalize('NFKC'),
-        z.refine((text) => text === '' || isInRange(text), message)
-    );
-}
+const planStepSchema = z.object({ pitch: z.enum(PITCH_LABELS), target: z.enum(PLAN_TARGETS), pitchCount: stepPitchCountSchema });
 
-export const newSessionFormSchema = z.object({
-    kind: z.enum(SESSION_KINDS),
-    date: dateSchema,
-    comment: noteSchema,
-    tracksCount: z.boolean(),
-});
-
-export const editSessionFormSchema = z.object({
-    date: dateSchema,
-    comment: noteSchema,
-    officialPitchCount: z.pipe(
-        createPitchCountSchema(0),
-        z.transform((text) => (text === '' ? null : Number(text)))
-    ),
-});
-
-export const workloadFormSchema = z.object({
-    date: dateSchema,
-    pitchCount: z.pipe(createPitchCountSchema(1).check(z.minLength(1, 'Enter the number of pitches')), z.transform(Number)),
+export const planDetailsSchema = z.object({
+    name: nameSchema,
+    steps: z
+        .array(planStepSchema)
+        .check(z.minLength(1, 'Add at least one step'), z.maxLength(MAX_PLAN_STEPS, `Use ${MAX_PLAN_STEPS} steps or fewer`)),
 });

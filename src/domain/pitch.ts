@@ -1,29 +1,27 @@
 import type { IsoDateTime } from './calendar';
 import { joinDetails } from './format';
-import { PITCH_NAMES, type PitchType } from './pitchTypes';
+import { getPitchName, type PitchLabels, type PitchType } from './pitchTypes';
 import { ZONE_CELLS, type Zone } from './zones';
 
 export const CALLS = ['swing', 'foul', 'inPlay', 'hitBatter'] as const;
 export type Call = (typeof CALLS)[number];
 
-/** A pitch before the database has numbered it. */
-export interface NewPitch {
+export interface Pitch {
     id: string;
     sessionId: string;
+    /** Position in its session: 1…n without gaps. */
+    seq: number;
     type: PitchType;
     zone: Zone;
     isStrike: boolean;
     /** Null for a ball or a called strike, and in a session that does not track the count. */
     call: Call | null;
+    target: Zone | null;
+    mph: number | null;
     recordedAt: IsoDateTime;
 }
 
-export interface Pitch extends NewPitch {
-    /** Position in its session: 1…n without gaps. */
-    seq: number;
-}
-
-export type PitchChanges = Partial<Pick<Pitch, 'type' | 'zone' | 'isStrike' | 'call'>>;
+export type PitchChanges = Partial<Pick<Pitch, 'type' | 'zone' | 'isStrike' | 'call' | 'mph'>>;
 
 export type PitchResult = 'strike' | 'ball';
 
@@ -41,16 +39,11 @@ export function getResult({ isStrike }: Pick<Pitch, 'isStrike'>): PitchResult {
 }
 
 /** Example: "#14 · CB · low right · Ball". */
-export function describePitch(pitch: Pitch): string {
-    return joinDetails(
-        `#${pitch.seq}`,
-        pitch.type,
-        ZONE_CELLS[pitch.zone].name,
-        RULING_NAMES[getResult(pitch)],
-        pitch.call && RULING_NAMES[pitch.call]
-    );
+export function describePitch(pitch: Pitch, labels: PitchLabels, resultName = RULING_NAMES[getResult(pitch)]): string {
+    return joinDetails(`#${pitch.seq}`, labels[pitch.type], ZONE_CELLS[pitch.zone].name, resultName);
 }
 
-export function describePitchAloud(pitch: Pitch): string {
-    return `${RULING_NAMES[getResult(pitch)]}. ${PITCH_NAMES[pitch.type]}, ${ZONE_CELLS[pitch.zone].name}. Pitch ${pitch.seq}.`;
+export function describePitchAloud(pitch: Pitch, labels: PitchLabels): string {
+    const pitchName = getPitchName(labels[pitch.type]);
+    return `${RULING_NAMES[getResult(pitch)]}. ${pitchName}, ${ZONE_CELLS[pitch.zone].name}. Pitch ${pitch.seq}.`;
 }

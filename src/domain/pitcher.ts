@@ -1,5 +1,6 @@
 import type { IsoDateTime } from './calendar';
 import { joinDetails } from './format';
+import type { PitchLabels } from './pitchTypes';
 
 export const MAX_PITCHERS = 5;
 export const PITCHER_LIMIT_MESSAGE = `Limit of ${MAX_PITCHERS} pitchers reached`;
@@ -21,6 +22,7 @@ export interface PitcherDetails {
     sport: Sport;
     level: Level | null;
     notes: string | null;
+    pitchLabels: PitchLabels;
 }
 
 export interface Pitcher extends PitcherDetails {

@@ -1,7 +1,10 @@
 import { formatDate, type IsoDate, type IsoDateTime } from './calendar';
 import { joinDetails } from './format';
 import type { Pitcher } from './pitcher';
+import type { PitchLabels } from './pitchTypes';
+import type { SessionPlan } from './plans/plan';
 import { GAME_START, type Situation } from './situation';
+import type { Zone } from './zones';
 
 export const MAX_SESSIONS_PER_PITCHER = 5;
 
@@ -15,6 +18,9 @@ export interface SessionSetup {
     comment: string | null;
     date: IsoDate;
     tracksCount: boolean;
+    usesTargets: boolean;
+    recordsSpeed: boolean;
+    plan: SessionPlan | null;
 }
 
 export interface Session extends SessionSetup {
@@ -31,6 +37,10 @@ export interface Session extends SessionSetup {
     startSituation: Situation;
     /** The scorer's count, which replaces the charted one for workload only. */
     officialPitchCount: number | null;
+    /** The pitcher's labels when the session started. */
+    pitchLabels: PitchLabels;
+    /** The target that was set by hand for the next pitches. */
+    target: Zone | null;
 }
 
 interface NewSessionParameters {
@@ -57,7 +67,16 @@ export function createSession({ id, pitcher, setup, startedAt }: NewSessionParam
         tracksCount: isGame && setup.tracksCount,
         startSituation: GAME_START,
         officialPitchCount: null,
+        pitchLabels: pitcher.pitchLabels,
+        usesTargets: !isGame && setup.usesTargets,
+        target: null,
+        plan: isGame ? null : setup.plan,
+        recordsSpeed: setup.recordsSpeed,
     };
+}
+
+export function hasTargets({ usesTargets, plan }: Session): boolean {
+    return usesTargets || plan !== null;
 }
 
 export function sortNewestFirst(sessions: readonly Session[]): Session[] {

@@ -5,7 +5,9 @@ import { formatCount, type Count } from './situation';
 export type EventDetails =
     | { kind: 'endInning' | 'nextBatter' | 'intentionalWalk' }
     /** A null part is left as the pitches made it. */
-    | { kind: 'setSituation'; count: Count | null; inning: number | null };
+    | { kind: 'setSituation'; count: Count | null; inning: number | null }
+    /** `stepIndex` is the step that the plan continues with. */
+    | { kind: 'skipStep' | 'repeatStep'; stepIndex: number };
 
 /** Something that happened between pitches. */
 export interface SessionEvent {
@@ -25,6 +27,10 @@ export function describeEvent({ details }: SessionEvent): string {
             return 'Next batter';
         case 'intentionalWalk':
             return 'Intentional walk';
+        case 'skipStep':
+            return `Skipped step ${details.stepIndex}`;
+        case 'repeatStep':
+            return `Repeated step ${details.stepIndex + 1}`;
         case 'setSituation':
             return joinDetails(
                 details.count && `Count set to ${formatCount(details.count)}`,

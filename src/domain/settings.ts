@@ -7,17 +7,23 @@ export interface Settings {
     appearance: Appearance;
     isSoundOn: boolean;
     isHapticsOn: boolean;
-    /** The session form's switch, as last used. */
+    isSpeechOn: boolean;
+    // The session form's switches, as last used.
     tracksCount: boolean;
+    usesTargets: boolean;
+    recordsSpeed: boolean;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
     appearance: 'system',
     isSoundOn: true,
     isHapticsOn: true,
+    isSpeechOn: false,
     tracksCount: false,
+    usesTargets: false,
+    recordsSpeed: false,
 };
 
-export function getRememberedOptions({ tracksCount }: SessionSetup): Partial<Settings> {
-    return { tracksCount };
+export function getRememberedOptions({ kind, tracksCount, usesTargets, recordsSpeed }: SessionSetup): Partial<Settings> {
+    return kind === 'game' ? { tracksCount, recordsSpeed } : { usesTargets, recordsSpeed };
 }

@@ -1,3 +1,5 @@
+import type { Hand } from './pitcher';
+
 /**
  * The geometry of the grid, seen from behind the catcher:
  *
@@ -29,6 +31,18 @@ export const ZONE_CELLS: Record<Zone, { row: number; column: number; name: strin
 
 export function isInStrikeZone(zone: Zone): boolean {
     return zone <= 4;
+}
+
+/** The distance between the centres of two cells, in cells. It is 1 exactly for cells that share an edge. */
+export function getDistance(from: Zone, to: Zone): number {
+    return Math.sqrt((ZONE_CELLS[from].row - ZONE_CELLS[to].row) ** 2 + (ZONE_CELLS[from].column - ZONE_CELLS[to].column) ** 2);
+}
+
+/** Converts between a pitcher's cell and the same cell for a right-hander, whose arm side is the left of the grid. */
+export function mirrorForHand(zone: Zone, hand: Hand): Zone {
+    if (hand === 'R') return zone;
+    const { row, column } = ZONE_CELLS[zone];
+    return ZONES.find((other) => ZONE_CELLS[other].row === row && ZONE_CELLS[other].column === GRID_SIZE - 1 - column) ?? zone;
 }
 
 /** Example: "Zone 9, low right, ball". */

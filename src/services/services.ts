@@ -4,12 +4,14 @@ import type { DatabaseFile } from './databaseFile/databaseFile';
 import type { Display } from './display/display';
 import type { Haptics } from './haptics/haptics';
 import type { SoundPlayer } from './sound/soundPlayer';
+import type { Voice } from './voice/voice';
 
 /** Everything that the app needs from the device. An entry point builds these and passes them to `startApp`. */
 export interface Services {
     databaseFile: DatabaseFile;
     sound: SoundPlayer;
     haptics: Haptics;
+    voice: Voice;
     display: Display;
     capture: ViewCapture;
     album: Album;

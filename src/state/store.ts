@@ -9,6 +9,7 @@ import { eventsSlice } from './events/eventsSlice';
 import { appDataLoaded } from './loadActions';
 import { pitchersSlice } from './pitchers/pitchersSlice';
 import { pitchesSlice } from './pitches/pitchesSlice';
+import { plansSlice } from './plans/plansSlice';
 import { reviewSlice } from './review/reviewSlice';
 import { sessionsSlice } from './sessions/sessionsSlice';
 import { settingsSlice } from './settings/settingsSlice';
@@ -21,6 +22,7 @@ const rootReducer = combineReducers({
     events: eventsSlice.reducer,
     pitchers: pitchersSlice.reducer,
     pitches: pitchesSlice.reducer,
+    plans: plansSlice.reducer,
     review: reviewSlice.reducer,
     sessions: sessionsSlice.reducer,
     settings: settingsSlice.reducer,

@@ -9,8 +9,20 @@ const PHONES = [
 const SETUPS = [
     { name: 'plain bullpen', optionIds: ['kind-bullpen'], actionIds: [], minCellSide: 64 },
     {
-        name: 'game with the count',
-        optionIds: ['kind-game', 'track-count'],
+        name: 'bullpen with targets',
+        optionIds: ['kind-bullpen', 'use-targets'],
+        actionIds: ['set-target', 'pad-9', 'pad-9'],
+        minCellSide: 64,
+    },
+    {
+        name: 'bullpen with every option',
+        optionIds: ['kind-bullpen', 'use-targets', 'record-speed', 'follow-plan'],
+        actionIds: ['repeat-step', ...Array(6).fill('skip-step'), 'set-target'],
+        minCellSide: 56,
+    },
+    {
+        name: 'game with every option',
+        optionIds: ['kind-game', 'track-count', 'record-speed'],
         actionIds: ['call-swing', 'flip', 'call-hitBatter', 'end-inning'],
         minCellSide: 56,
     },

@@ -1,6 +1,7 @@
 import { createSerialQueue } from '../../src/db/serialQueue';
 import { INITIAL_APP_STATE } from '../../src/domain/appState';
 import { MAX_PITCHERS } from '../../src/domain/pitcher';
+import { STARTER_PLANS } from '../../src/domain/plans/starterPlans';
 import { MAX_SESSIONS_PER_PITCHER } from '../../src/domain/session';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 
@@ -69,6 +70,7 @@ function createTables(data) {
         },
         events: createCollection(data, 'events'),
         workload: createCollection(data, 'workload'),
+        plans: createCollection(data, 'plans'),
         settings: createSingleRow(data, 'settings'),
         appState: createSingleRow(data, 'appState'),
     };
@@ -82,6 +84,7 @@ export function createMemoryDatabase() {
         pitches: [],
         events: [],
         workload: [],
+        plans: STARTER_PLANS,
         settings: DEFAULT_SETTINGS,
         appState: INITIAL_APP_STATE,
     };

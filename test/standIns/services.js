@@ -37,6 +37,7 @@ function createDisplay() {
 export function createTestServices(connection = openNodeConnection()) {
     let timestamp = new Date(2027, 0, 11, 18).getTime();
     const announcements = [];
+    const spokenTexts = [];
     return {
         connection,
         databaseFile: { open: async () => connection },
@@ -44,6 +45,7 @@ export function createTestServices(connection = openNodeConnection()) {
         capture: { captureImage: (_viewRef, consumeImage) => consumeImage('file:///capture.png') },
         album: createAlbum(),
         haptics: createRecordingPlayer(),
+        voice: { spokenTexts, speak: async (text) => void spokenTexts.push(text) },
         display: createDisplay(),
         announcements,
         announceText: (text) => announcements.push(text),

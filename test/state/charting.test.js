@@ -71,7 +71,7 @@ describe('when the write fails', () => {
     test('the toggle is as it was', async () => {
         app.dispatch(strikeTogglePressed());
         await app.recordPitches([9]);
-        expect(app.getState().charting.isStrikeToggleOn).toBe(true);
+        expect(app.getState().charting.overrides.isStrike).toBe(true);
     });
 
     test('the type is as it was', async () => {

@@ -1,11 +1,20 @@
 import { randomUUID } from 'node:crypto';
+import { DEFAULT_PITCH_LABELS } from '../../src/domain/pitchTypes';
 
 const TIMESTAMP = '2027-01-11T18:00:00.000Z';
 
 export const repeatValue = (count, value) => Array.from({ length: count }, () => value);
 
 export function buildPitcherDetails(overrides) {
-    return { name: 'Sam Reed', throws: 'R', sport: 'baseball', level: null, notes: null, ...overrides };
+    return {
+        name: 'Sam Reed',
+        throws: 'R',
+        sport: 'baseball',
+        level: null,
+        notes: null,
+        pitchLabels: DEFAULT_PITCH_LABELS,
+        ...overrides,
+    };
 }
 
 export function buildPitcher(overrides) {
@@ -13,7 +22,16 @@ export function buildPitcher(overrides) {
 }
 
 export function buildSetup(overrides) {
-    return { kind: 'bullpen', comment: null, date: '2027-01-11', tracksCount: false, ...overrides };
+    return {
+        kind: 'bullpen',
+        comment: null,
+        date: '2027-01-11',
+        tracksCount: false,
+        usesTargets: false,
+        recordsSpeed: false,
+        plan: null,
+        ...overrides,
+    };
 }
 
 export function buildSession(overrides) {
@@ -29,6 +47,8 @@ export function buildSession(overrides) {
         gameId: null,
         startSituation: { inning: 1, balls: 0, strikes: 0 },
         officialPitchCount: null,
+        pitchLabels: DEFAULT_PITCH_LABELS,
+        target: null,
         ...overrides,
     };
 }
@@ -42,6 +62,8 @@ export function buildPitch({ zone = 1, ...overrides } = {}) {
         zone,
         isStrike: zone <= 4,
         call: null,
+        target: null,
+        mph: null,
         recordedAt: TIMESTAMP,
         ...overrides,
     };

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { workloadFormSchema } from '../../domain/fields';
+import { workloadFormSchema } from '../../domain/forms';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useToday';

@@ -7,8 +7,6 @@ import { Touchable } from './Touchable';
 export interface Choice<Value> {
     value: Value;
     text: string;
-    /** The accessible name, where `text` is an abbreviation. */
-    label?: string;
     testID?: string;
 }
 
@@ -35,7 +33,7 @@ export function ChoiceGroup<Value>({ label, choices, value, onChange, hint, hide
                         key={String(choice.value)}
                         role="radio"
                         aria-checked={isSelected}
-                        aria-label={choice.label}
+
                         onPress={() => onChange(choice.value)}
                         style={[styles.pill, fillsRow && styles.equalPill, isSelected && styles.selectedPill]}
                         testID={choice.testID}

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { formatPitchCount } from '../../domain/format';
 import type { Pitch } from '../../domain/pitch';
 import { computeHeatMap, type HeatCell } from '../../domain/statistics/heatMap';
-import { describeZone } from '../../domain/zones';
+import { describeZone, type Zone } from '../../domain/zones';
 import { SPACE, useColors } from '../../styles/theme';
 import { AppText, Row } from '../common';
 import { useCellStyle } from './cellStyles';
+import { Mitt } from './Mitt';
 import { ZoneGrid } from './ZoneGrid';
 
 interface HeatGridProps {
@@ -15,16 +16,19 @@ interface HeatGridProps {
     testIDPrefix: string;
     /** Takes the available height instead of staying about square. */
     fillsHeight?: boolean;
+    target?: Zone | null;
 }
 
-export function HeatGrid({ pitches, testIDPrefix, fillsHeight }: HeatGridProps) {
+export function HeatGrid({ pitches, testIDPrefix, fillsHeight, target }: HeatGridProps) {
     const colors = useColors();
     const { getCell, maxPercent } = computeHeatMap(pitches);
     return (
         <View style={[styles.container, fillsHeight && styles.fill]}>
             <ZoneGrid
                 style={fillsHeight ? styles.fill : styles.square}
-                renderCell={(zone) => <HeatGridCell {...getCell(zone)} testID={`${testIDPrefix}-${zone}`} />}
+                renderCell={(zone) => (
+                    <HeatGridCell {...getCell(zone)} isTarget={zone === target} testID={`${testIDPrefix}-${zone}`} />
+                )}
             />
             <Row wraps accessible style={styles.legend}>
                 <AppText variant="caption" isMuted>
@@ -43,12 +47,18 @@ export function HeatGrid({ pitches, testIDPrefix, fillsHeight }: HeatGridProps) 
     );
 }
 
-const HeatGridCell = memo(function HeatGridCell({ zone, count, percent, level, testID }: HeatCell & { testID: string }) {
+interface HeatGridCellProps extends HeatCell {
+    isTarget: boolean;
+    testID: string;
+}
+
+const HeatGridCell = memo(function HeatGridCell({ zone, count, percent, level, isTarget, testID }: HeatGridCellProps) {
     const shade = useColors().heat[level];
     const cellStyle = useCellStyle(zone);
     const label = `${describeZone(zone)}: ${formatPitchCount(count)}, ${percent}`;
     return (
         <View accessible role="img" aria-label={label} style={[cellStyle, { backgroundColor: shade?.fill }]}>
+            {isTarget && <Mitt size={20} />}
             <AppText variant="title" color={shade?.text} fitsBox testID={`${testID}-count`}>
                 {count}
             </AppText>

@@ -7,7 +7,7 @@ import { isInStrikeZone, type Zone } from '../../domain/zones';
 import { deletePitch, updatePitch } from '../../state/charting/correctionThunks';
 import { useAppDispatch } from '../../state/hooks';
 import type { WriteThunk } from '../../state/writes';
-import { ActionButton, AppDialog, AppText, ChoiceGroup } from '../common';
+import { ActionButton, AppDialog, AppText, ChoiceGroup, SpeedDialog } from '../common';
 import { ZonePicker } from '../grid';
 
 const RESULTS: PitchResult[] = ['strike', 'ball'];
@@ -24,9 +24,15 @@ interface EditPitchDialogProps {
 
 export function EditPitchDialog({ session, pitch, onClose }: EditPitchDialogProps) {
     const dispatch = useAppDispatch();
-    const [view, setView] = useState<'fields' | 'deletion'>('fields');
-    const [draft, setDraft] = useState({ type: pitch.type, zone: pitch.zone, isStrike: pitch.isStrike, call: pitch.call });
-    const typeChoices = PITCH_TYPES.map((type) => ({ value: type, text: type, testID: `edit-type-${type}` }));
+    const [view, setView] = useState<'fields' | 'speed' | 'deletion'>('fields');
+    const [draft, setDraft] = useState({
+        type: pitch.type,
+        zone: pitch.zone,
+        isStrike: pitch.isStrike,
+        call: pitch.call,
+        mph: pitch.mph,
+    });
+    const typeChoices = PITCH_TYPES.map((type) => ({ value: type, text: session.pitchLabels[type], testID: `edit-type-${type}` }));
     const rulings = session.tracksCount ? [...RESULTS, ...CALLS] : RESULTS;
     const rulingChoices = rulings.map((value) => ({ value, text: RULING_NAMES[value], testID: `edit-result-${value}` }));
 
@@ -40,6 +46,15 @@ export function EditPitchDialog({ session, pitch, onClose }: EditPitchDialogProp
         if (await dispatch(write)) onClose();
     }
 
+    if (view === 'speed') {
+        return (
+            <SpeedDialog
+                pitch={{ seq: pitch.seq, mph: draft.mph }}
+                onChange={(mph) => setDraft({ ...draft, mph })}
+                onClose={() => setView('fields')}
+            />
+        );
+    }
     if (view === 'deletion') {
         return (
             <AppDialog
@@ -74,6 +89,15 @@ export function EditPitchDialog({ session, pitch, onClose }: EditPitchDialogProp
                 hidesLabel
                 fillsRow={!session.tracksCount}
             />
+            {session.recordsSpeed && (
+                <ActionButton
+                    mode="outlined"
+                    text={draft.mph === null ? 'Add speed' : `${draft.mph} mph`}
+                    icon="speedometer"
+                    onPress={() => setView('speed')}
+                    testID="edit-speed"
+                />
+            )}
             <ActionButton
                 mode="text"
                 text="Delete pitch"

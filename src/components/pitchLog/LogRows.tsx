@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../domain/format';
-import { describePitch, type Pitch } from '../../domain/pitch';
+import { describePitch, RULING_NAMES, type Pitch } from '../../domain/pitch';
 import { OUTCOME_NAMES, type Play } from '../../domain/plays';
 import type { Session } from '../../domain/session';
 import { describeEvent, type SessionEvent } from '../../domain/sessionEvent';
 import { formatCount } from '../../domain/situation';
+import { ZONE_CELLS } from '../../domain/zones';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useSinglePress } from '../../hooks/useSinglePress';
 import { deleteEvent } from '../../state/charting/correctionThunks';
@@ -26,13 +27,22 @@ export const PitchLogRow = memo(function PitchLogRow({ session, pitch, play: { b
     const colors = useColors();
     const situation =
         session.tracksCount &&
-        joinDetails(`Inning ${before.inning}`, `at ${formatCount(before)}`, outcome && OUTCOME_NAMES[outcome]);
-    const details = joinDetails(situation);
+        joinDetails(
+            `Inning ${before.inning}`,
+            `at ${formatCount(before)}`,
+            pitch.call && RULING_NAMES[pitch.call],
+            outcome && OUTCOME_NAMES[outcome]
+        );
+    const details = joinDetails(
+        situation,
+        pitch.target !== null && `Target ${ZONE_CELLS[pitch.target].name}`,
+        pitch.mph !== null && `${pitch.mph} mph`
+    );
     const content = (
         <>
             <MiniGrid zone={pitch.zone} color={pitch.isStrike ? colors.successText : colors.dangerText} />
             <Fill>
-                <AppText variant="label">{describePitch(pitch)}</AppText>
+                <AppText variant="label">{describePitch(pitch, session.pitchLabels)}</AppText>
                 {details !== '' && (
                     <AppText variant="caption" isMuted>
                         {details}

@@ -1,13 +1,22 @@
 import { useLocalSearchParams } from 'expo-router';
 import { pitcherDetailsSchema } from '../../domain/fields';
 import { formatLevel, HAND_NAMES, HANDS, LEVELS, SPORT_NAMES, SPORTS, type PitcherDetails } from '../../domain/pitcher';
+import { DEFAULT_PITCH_LABELS } from '../../domain/pitchTypes';
 import { useForm } from '../../hooks/useForm';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectPitcher } from '../../state/pitchers/pitcherSelectors';
 import { addPitcher, updatePitcher } from '../../state/pitchers/pitcherThunks';
 import { ChoiceGroup, FormScreen, NotFoundScreen, TextField } from '../common';
+import { PitchLabelsField } from './PitchLabelsField';
 
-const NEW_PITCHER: PitcherDetails = { name: '', throws: 'R', sport: 'baseball', level: null, notes: null };
+const NEW_PITCHER: PitcherDetails = {
+    name: '',
+    throws: 'R',
+    sport: 'baseball',
+    level: null,
+    notes: null,
+    pitchLabels: DEFAULT_PITCH_LABELS,
+};
 
 const HAND_CHOICES = HANDS.map((hand) => ({ value: hand, text: HAND_NAMES[hand], testID: `throws-${hand}` }));
 const SPORT_CHOICES = SPORTS.map((sport) => ({ value: sport, text: SPORT_NAMES[sport], testID: `sport-${sport}` }));
@@ -54,6 +63,7 @@ export function PitcherFormScreen() {
             />
             <ChoiceGroup
                 label="Age level (optional)"
+                hint="Sets pitch limits and rest days."
                 choices={LEVEL_CHOICES}
                 value={values.level}
                 onChange={(level) => setValue('level', level === values.level ? null : level)}
@@ -66,6 +76,7 @@ export function PitcherFormScreen() {
                 multiline
                 testID="pitcher-notes"
             />
+            <PitchLabelsField value={values.pitchLabels} onChange={(labels) => setValue('pitchLabels', labels)} />
         </FormScreen>
     );
 }

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { joinDetails } from '../../domain/format';
 import { describePitch } from '../../domain/pitch';
 import type { Session } from '../../domain/session';
 import { describeEvent } from '../../domain/sessionEvent';
@@ -10,6 +9,7 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { createThemedStyles, RADIUS, SIZE, SPACE, useColors } from '../../styles/theme';
 import { AppIcon, AppText, Row, Touchable } from '../common';
 import { PanelButton } from './PanelButton';
+import { SpeedButton } from './SpeedButton';
 
 interface LastPitchRowProps {
     session: Session;
@@ -30,6 +30,7 @@ export function LastPitchRow({ session }: LastPitchRowProps) {
                 <LastPitchText session={session} />
                 <AppIcon name="chevron-right" color={colors.mutedText} size={18} />
             </Touchable>
+            {session.recordsSpeed && <SpeedButton />}
             <PanelButton
                 text="Flip"
                 aria-label="Flip the last pitch between strike and ball"
@@ -50,7 +51,7 @@ function LastPitchText({ session }: LastPitchRowProps) {
     const trailingEvent = useAppSelector(selectTrailingEvent);
     const outcomeName = useAppSelector(selectLastOutcomeName);
 
-    const pitchText = lastPitch ? joinDetails(describePitch(lastPitch), outcomeName) : 'Tap where the pitch crossed';
+    const pitchText = lastPitch ? describePitch(lastPitch, session.pitchLabels, outcomeName) : 'Tap where the pitch crossed';
     return (
         <AppText
             variant="smallLabel"

@@ -3,15 +3,15 @@ import type { Pitcher } from '../../domain/pitcher';
 import type { Session } from '../../domain/session';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { SPACE } from '../../styles/theme';
-import { Fill, Row } from '../common';
+import { Fill } from '../common';
+import { PlanRow } from './bullpen/PlanRow';
 import { CallButtons } from './game/CallButtons';
-import { EndInningButton } from './game/EndInningButton';
 import { LastPitchRow } from './LastPitchRow';
 import { LiveSessionEffects } from './LiveSessionEffects';
 import { LiveStatistics } from './LiveStatistics';
 import { Pad } from './Pad';
 import { Scoreboard } from './Scoreboard';
-import { StrikeToggle } from './StrikeToggle';
+import { ToggleRow } from './ToggleRow';
 import { TypeButtons } from './TypeButtons';
 
 interface LiveSessionProps {
@@ -29,12 +29,10 @@ export function LiveSession({ pitcher, session }: LiveSessionProps) {
                 {isTablet && <LiveStatistics />}
                 <View style={styles.controls}>
                     <LastPitchRow session={session} />
-                    <TypeButtons />
+                    <TypeButtons labels={session.pitchLabels} />
                     <Pad />
-                    <Row>
-                        <StrikeToggle />
-                        {session.tracksCount && <EndInningButton />}
-                    </Row>
+                    <ToggleRow session={session} />
+                    {session.plan && <PlanRow />}
                     {session.tracksCount && <CallButtons />}
                 </View>
             </View>

@@ -3,26 +3,28 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../domain/format';
 import { getResult } from '../../domain/pitch';
 import { describeZone, type Zone } from '../../domain/zones';
-import { selectLastPitch } from '../../state/charting/chartingSelectors';
+import { selectLastPitch, selectTarget } from '../../state/charting/chartingSelectors';
 import { flashEnded } from '../../state/charting/chartingSlice';
-import { recordPitch } from '../../state/charting/chartingThunks';
+import { pressCell } from '../../state/charting/chartingThunks';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { createThemedStyles, RADIUS, SPACE, useColors } from '../../styles/theme';
 import { AppText } from '../common';
-import { useCellStyle } from '../grid';
+import { Mitt, useCellStyle } from '../grid';
 
 // The flash is a change of colour without motion, so it also shows with reduced motion.
 const FLASH_DURATION_MS = 450;
 
 interface PadCellProps {
     zone: Zone;
+    isChoosingTarget: boolean;
 }
 
-export function PadCell({ zone }: PadCellProps) {
+export function PadCell({ zone, isChoosingTarget }: PadCellProps) {
     const styles = useStyles();
     const colors = useColors();
     const cellStyle = useCellStyle(zone);
     const dispatch = useAppDispatch();
+    const isTarget = useAppSelector((state) => selectTarget(state) === zone);
     const flash = useAppSelector(({ charting }) => (charting.flash?.zone === zone ? charting.flash : null));
     const lastPitch = useAppSelector((state) => {
         const pitch = selectLastPitch(state);
@@ -38,12 +40,24 @@ export function PadCell({ zone }: PadCellProps) {
     return (
         <Pressable
             role="button"
-            aria-label={joinDetails(describeZone(zone), lastPitch && `last pitch #${lastPitch.seq}`)}
+            aria-label={joinDetails(
+                isChoosingTarget && 'Set target',
+                describeZone(zone),
+                isTarget && 'target',
+                lastPitch && `last pitch #${lastPitch.seq}`
+            )}
             android_disableSound
-            onPress={() => dispatch(recordPitch(zone))}
-            style={({ pressed }) => [cellStyle, pressed && styles.pressed, flash && { backgroundColor: colors[flash.result] }]}
+            onPress={() => dispatch(pressCell(zone))}
+            style={({ pressed }) => [
+                cellStyle,
+                isChoosingTarget && styles.targetChoice,
+                isTarget && styles.target,
+                pressed && styles.pressed,
+                flash && { backgroundColor: colors[flash.result] },
+            ]}
             testID={`pad-${zone}`}
         >
+            {isTarget && <Mitt size={30} testID="target-mitt" />}
             {lastPitch ? (
                 <View style={[styles.marker, { backgroundColor: colors[getResult(lastPitch)] }]} testID="last-pitch-marker">
                     <AppText variant="smallLabel" color={colors.onFill} fitsBox>{`#${lastPitch.seq}`}</AppText>
@@ -60,6 +74,8 @@ export function PadCell({ zone }: PadCellProps) {
 // Children take no touches: if the touched child unmounted between press and release, the press would be lost.
 const useStyles = createThemedStyles((colors) =>
     StyleSheet.create({
+        targetChoice: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.warningText },
+        target: { backgroundColor: colors.warningTint },
         pressed: { backgroundColor: colors.outline },
         number: { pointerEvents: 'none', userSelect: 'none' },
         marker: {

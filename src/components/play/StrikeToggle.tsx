@@ -3,14 +3,18 @@ import { strikeTogglePressed } from '../../state/charting/chartingSlice';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { PanelButton } from './PanelButton';
 
-export function StrikeToggle() {
+interface StrikeToggleProps {
+    text: string;
+}
+
+export function StrikeToggle({ text }: StrikeToggleProps) {
     const dispatch = useAppDispatch();
-    const isOn = useAppSelector((state) => state.charting.isStrikeToggleOn);
+    const isOn = useAppSelector((state) => state.charting.overrides.isStrike);
     return (
         <PanelButton
             role="switch"
             aria-checked={isOn}
-            text="Strike (swing/foul)"
+            text={text}
             icon={isOn ? 'checkbox-marked' : 'checkbox-blank-outline'}
             isSelected={isOn}
             onPress={() => dispatch(strikeTogglePressed())}

@@ -1,29 +1,33 @@
-import { PITCH_NAMES, PITCH_TYPES, type PitchType } from '../../domain/pitchTypes';
-import { selectChosenType } from '../../state/charting/chartingSelectors';
+import { getPitchName, PITCH_TYPES, type PitchLabel, type PitchLabels, type PitchType } from '../../domain/pitchTypes';
+import { selectNextType } from '../../state/charting/chartingSelectors';
 import { choosePitchType } from '../../state/charting/chartingThunks';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { PitchDot, Row } from '../common';
 import { PanelButton } from './PanelButton';
 
-export function TypeButtons() {
+interface TypeButtonsProps {
+    labels: PitchLabels;
+}
+
+export function TypeButtons({ labels }: TypeButtonsProps) {
     return (
         <Row role="radiogroup" aria-label="Pitch type">
             {PITCH_TYPES.map((type) => (
-                <TypeButton key={type} type={type} />
+                <TypeButton key={type} type={type} label={labels[type]} />
             ))}
         </Row>
     );
 }
 
-function TypeButton({ type }: { type: PitchType }) {
+function TypeButton({ type, label }: { type: PitchType; label: PitchLabel }) {
     const dispatch = useAppDispatch();
-    const isSelected = useAppSelector((state) => selectChosenType(state) === type);
+    const isSelected = useAppSelector((state) => selectNextType(state) === type);
     return (
         <PanelButton
             role="radio"
             aria-checked={isSelected}
-            aria-label={PITCH_NAMES[type]}
-            text={type}
+            accessibilityHint={getPitchName(label)}
+            text={label}
             isSelected={isSelected}
             onPress={() => dispatch(choosePitchType(type))}
             testID={`type-${type}`}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { PITCH_NAMES } from '../../domain/pitchTypes';
+import { getPitchName } from '../../domain/pitchTypes';
 import type { TypeTable } from '../../domain/statistics/figures';
 import { createThemedStyles, SPACE } from '../../styles/theme';
 import { AppText, PitchDot, Row } from '../common';
@@ -24,19 +24,19 @@ export function PitchTable({ table: { columns, rows }, testIDPrefix }: PitchTabl
                     </AppText>
                 ))}
             </View>
-            {rows.map(({ type, values }) => (
+            {rows.map(({ type, label, values }) => (
                 <View
                     key={type}
                     accessible
                     role="group"
-                    aria-label={[PITCH_NAMES[type], ...values.map((value, index) => `${columns[index]} ${value}`)].join(', ')}
+                    aria-label={[getPitchName(label), ...values.map((value, index) => `${columns[index]} ${value}`)].join(', ')}
                     style={styles.row}
                     testID={`${testIDPrefix}-${type}`}
                 >
                     <Row style={styles.name}>
                         <PitchDot type={type} />
                         <AppText variant="label" fitsBox>
-                            {type}
+                            {label}
                         </AppText>
                     </Row>
                     {values.map((value, index) => (

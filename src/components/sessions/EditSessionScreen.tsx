@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { editSessionFormSchema } from '../../domain/fields';
 import { formatPitchCount, joinDetails } from '../../domain/format';
+import { editSessionFormSchema } from '../../domain/forms';
 import type { Outing } from '../../domain/outing';
 import { SESSION_KIND_NAMES } from '../../domain/session';
 import { useForm } from '../../hooks/useForm';

@@ -3,6 +3,7 @@ import type { Appearance, Settings } from '../../domain/settings';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { updateSettings } from '../../state/settings/settingsThunks';
 import { ActionRow, ChoiceGroup, Screen, ScrollColumn, SwitchRow, type Choice } from '../common';
+import { PlanSettings } from '../plans';
 import { SettingsSection } from './SettingsSection';
 
 const APPEARANCE_CHOICES: Choice<Appearance>[] = [
@@ -46,6 +47,9 @@ export function SettingsScreen() {
                         onChange={(isHapticsOn) => saveSettings({ isHapticsOn })}
                         testID="haptics-setting"
                     />
+                </SettingsSection>
+                <SettingsSection title="Bullpen plans">
+                    <PlanSettings />
                 </SettingsSection>
                 <SettingsSection title="Help">
                     <ActionRow

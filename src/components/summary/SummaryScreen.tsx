@@ -1,9 +1,11 @@
 import { memo, useEffect, useRef } from 'react';
 import type { ScrollView, View } from 'react-native';
+import { buildSpeedTable } from '../../domain/statistics/speeds';
 import { buildTypeTable } from '../../domain/statistics/totals';
 import { Card, Columns } from '../common';
 import { PitchTable, ReviewScreen, SnapshotActions, SnapshotArea, type ReviewProps } from '../review';
 import { ComparisonCard } from './ComparisonCard';
+import { FindingsCard } from './FindingsCard';
 import { GameCard } from './GameCard';
 import { SessionLinks } from './SessionLinks';
 import { SummaryHeading } from './SummaryHeading';
@@ -18,6 +20,7 @@ const SummaryContent = memo(function SummaryContent({ review }: ReviewProps) {
     const scrollRef = useRef<ScrollView>(null);
     useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [outing.session.id]);
 
+    const speedTable = buildSpeedTable(outing);
     const tables = (
         <SnapshotArea viewRef={snapshotRef}>
             <SummaryHeading review={review} />
@@ -30,7 +33,13 @@ const SummaryContent = memo(function SummaryContent({ review }: ReviewProps) {
     const details = (
         <>
             <SnapshotActions viewRef={snapshotRef} testIDName="snapshot" />
+            <FindingsCard review={review} />
             <GameCard outing={outing} />
+            {speedTable && (
+                <Card title="Speed">
+                    <PitchTable table={speedTable} testIDPrefix="speed-row" />
+                </Card>
+            )}
             <SessionLinks review={review} />
         </>
     );

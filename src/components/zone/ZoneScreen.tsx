@@ -1,13 +1,14 @@
 import { memo, useRef, useState } from 'react';
 import type { View } from 'react-native';
 import { formatPitchCount, joinDetails } from '../../domain/format';
-import { PITCH_NAMES, PITCH_TYPES } from '../../domain/pitchTypes';
+import { getPitchName, PITCH_TYPES, type PitchType } from '../../domain/pitchTypes';
 import { describeSession } from '../../domain/session';
-import { computeTotals, filterByType, type TypeFilter } from '../../domain/statistics/totals';
+import { computeTotals, filterByLabel } from '../../domain/statistics/totals';
 import { SCOREBOARD } from '../../styles/theme';
 import { AppText, ChoiceGroup, Columns, type Choice } from '../common';
 import { HeatGrid } from '../grid';
 import { NoPitches, ReviewScreen, SessionHeading, SnapshotActions, SnapshotArea, type ReviewProps } from '../review';
+import { AccuracyCard } from './AccuracyCard';
 
 export function ZoneScreen() {
     return <ReviewScreen title="Zone" Content={ZoneContent} />;
@@ -16,15 +17,17 @@ export function ZoneScreen() {
 const ZoneContent = memo(function ZoneContent({ review }: ReviewProps) {
     const { pitcher, outing } = review;
     const snapshotRef = useRef<View>(null);
-    const [filter, setFilter] = useState<TypeFilter>('all');
+    const [filter, setFilter] = useState<PitchType | 'all'>('all');
     if (outing.pitches.length === 0) return <NoPitches message={joinDetails(pitcher.name, describeSession(outing.session))} />;
 
-    const filterChoices: Choice<TypeFilter>[] = [
+    const { pitchLabels } = outing.session;
+    const filterChoices: Choice<PitchType | 'all'>[] = [
         { value: 'all', text: 'All', testID: 'filter-all' },
-        ...PITCH_TYPES.map((type) => ({ value: type, text: type, label: PITCH_NAMES[type], testID: `filter-${type}` })),
+        ...PITCH_TYPES.map((type) => ({ value: type, text: pitchLabels[type], testID: `filter-${type}` })),
     ];
-    const pitches = filterByType(outing.pitches, filter);
-    const filterName = filter === 'all' ? 'All types' : PITCH_NAMES[filter];
+    const labelFilter = filter === 'all' ? filter : pitchLabels[filter];
+    const pitches = filterByLabel(outing, labelFilter);
+    const filterName = labelFilter === 'all' ? 'All types' : getPitchName(labelFilter);
     const strikeShare = pitches.length > 0 && `${computeTotals(pitches).strikePercent} strikes`;
 
     const grid = (
@@ -42,6 +45,7 @@ const ZoneContent = memo(function ZoneContent({ review }: ReviewProps) {
     );
     const details = (
         <>
+            <AccuracyCard review={review} filter={labelFilter} />
             <SnapshotActions viewRef={snapshotRef} testIDName="zone-snapshot" />
         </>
     );

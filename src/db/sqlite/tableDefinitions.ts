@@ -2,6 +2,7 @@ import type { AppState } from '../../domain/appState';
 import type { WorkloadEntry } from '../../domain/armCare/workload';
 import type { Pitch } from '../../domain/pitch';
 import type { Pitcher } from '../../domain/pitcher';
+import type { Plan } from '../../domain/plans/plan';
 import type { Session } from '../../domain/session';
 import type { SessionEvent } from '../../domain/sessionEvent';
 import type { Settings } from '../../domain/settings';
@@ -16,6 +17,7 @@ export const PITCHERS: TableDefinition<Pitcher> = {
         sport: 'scalar',
         level: 'scalar',
         notes: 'scalar',
+        pitchLabels: 'json',
         createdAt: 'scalar',
     },
 };
@@ -36,6 +38,11 @@ export const SESSIONS: TableDefinition<Session> = {
         tracksCount: 'boolean',
         startSituation: 'json',
         officialPitchCount: 'scalar',
+        pitchLabels: 'json',
+        usesTargets: 'boolean',
+        target: 'scalar',
+        plan: 'json',
+        recordsSpeed: 'boolean',
     },
 };
 
@@ -49,6 +56,8 @@ export const PITCHES: TableDefinition<Pitch> = {
         zone: 'scalar',
         isStrike: 'boolean',
         call: 'scalar',
+        target: 'scalar',
+        mph: 'scalar',
         recordedAt: 'scalar',
     },
     orderBy: 'sessionId, seq',
@@ -64,6 +73,11 @@ export const WORKLOAD: TableDefinition<WorkloadEntry> = {
     columns: { id: 'scalar', pitcherId: 'scalar', date: 'scalar', pitchCount: 'scalar', gameId: 'scalar' },
 };
 
+export const PLANS: TableDefinition<Plan> = {
+    name: 'plans',
+    columns: { id: 'scalar', name: 'scalar', steps: 'json' },
+};
+
 export const APP_STATE: TableDefinition<AppState> = {
     name: 'appState',
     columns: { currentPitcherId: 'scalar', activeSessionId: 'scalar', lastTab: 'scalar', selectedType: 'scalar' },
@@ -75,6 +89,9 @@ export const SETTINGS: TableDefinition<Settings> = {
         appearance: 'scalar',
         isSoundOn: 'boolean',
         isHapticsOn: 'boolean',
+        isSpeechOn: 'boolean',
         tracksCount: 'boolean',
+        usesTargets: 'boolean',
+        recordsSpeed: 'boolean',
     },
 };

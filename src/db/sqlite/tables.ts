@@ -1,7 +1,7 @@
 import type { Tables } from '../database';
 import type { SqlConnection } from './connection';
 import { buildInsert, createCollection, createSessionCollection, createSingleRow } from './table';
-import { APP_STATE, EVENTS, PITCHERS, PITCHES, SESSIONS, SETTINGS, WORKLOAD } from './tableDefinitions';
+import { APP_STATE, EVENTS, PITCHERS, PITCHES, PLANS, SESSIONS, SETTINGS, WORKLOAD } from './tableDefinitions';
 
 const ACTIVE_SESSION_ID = `(SELECT id FROM sessions WHERE status = 'active')`;
 const LAST_SEQ = `(SELECT coalesce(max(seq), 0) FROM pitches WHERE sessionId = ${ACTIVE_SESSION_ID})`;
@@ -25,6 +25,7 @@ export function createTables(connection: SqlConnection): Tables {
         },
         events: createSessionCollection(connection, EVENTS),
         workload: createCollection(connection, WORKLOAD),
+        plans: createCollection(connection, PLANS),
         settings: createSingleRow(connection, SETTINGS),
         appState: createSingleRow(connection, APP_STATE),
     };

@@ -1,4 +1,4 @@
-import type { PitchType } from '../pitchTypes';
+import type { PitchLabel, PitchType } from '../pitchTypes';
 
 /** A labelled statistic, ready to show. */
 export interface Figure {
@@ -11,7 +11,7 @@ export interface Figure {
 /** Statistics with a row for each pitch type, ready to show. */
 export interface TypeTable {
     columns: string[];
-    rows: { type: PitchType; values: (string | number)[] }[];
+    rows: { type: PitchType; label: PitchLabel; values: (string | number)[] }[];
 }
 
 export interface Totals {

@@ -2,7 +2,7 @@ import { countWhere } from '../collections';
 import { formatPercent } from '../format';
 import type { Outing } from '../outing';
 import type { Pitch } from '../pitch';
-import { PITCH_TYPES, type PitchType } from '../pitchTypes';
+import { findTypeByLabel, PITCH_TYPES, type PitchLabel } from '../pitchTypes';
 import type { Totals, TypeTable } from './figures';
 
 export function computeTotals(pitches: readonly Pitch[]): Totals {
@@ -17,16 +17,25 @@ export function computeTotals(pitches: readonly Pitch[]): Totals {
     };
 }
 
-export function buildTypeTable({ pitches }: Outing): TypeTable {
-    const rows = PITCH_TYPES.map((type) => {
-        const { pitchCount, strikeCount, strikePercent } = computeTotals(filterByType(pitches, type));
-        return { type, values: [pitchCount, strikeCount, strikePercent, formatPercent(pitchCount, pitches.length)] };
-    });
-    return { columns: ['Count', 'Strikes', 'Strike %', 'Share'], rows };
+export type LabelFilter = PitchLabel | 'all';
+
+export function filterByLabel({ session, pitches }: Outing, filter: LabelFilter): readonly Pitch[] {
+    if (filter === 'all') return pitches;
+    const type = findTypeByLabel(session.pitchLabels, filter);
+    return pitches.filter((pitch) => pitch.type === type);
 }
 
-export type TypeFilter = PitchType | 'all';
+export function groupByType(outing: Outing) {
+    return PITCH_TYPES.map((type) => {
+        const label = outing.session.pitchLabels[type];
+        return { type, label, pitches: filterByLabel(outing, label) };
+    });
+}
 
-export function filterByType(pitches: readonly Pitch[], filter: TypeFilter): readonly Pitch[] {
-    return filter === 'all' ? pitches : pitches.filter((pitch) => pitch.type === filter);
+export function buildTypeTable(outing: Outing): TypeTable {
+    const rows = groupByType(outing).map(({ type, label, pitches }) => {
+        const { pitchCount, strikeCount, strikePercent } = computeTotals(pitches);
+        return { type, label, values: [pitchCount, strikeCount, strikePercent, formatPercent(pitchCount, outing.pitches.length)] };
+    });
+    return { columns: ['Count', 'Strikes', 'Strike %', 'Share'], rows };
 }

@@ -1,9 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { describeCall } from '../../domain/plans/plan';
+import { derivePlanProgress } from '../../domain/plans/progress';
+import { getZoneTarget } from '../../domain/plans/targets';
 import { derivePlays, OUTCOME_NAMES } from '../../domain/plays';
 import { GAME_START } from '../../domain/situation';
 import { computeTotals } from '../../domain/statistics/totals';
 import { findTrailingEvent } from '../../domain/timeline';
-import { selectActiveOuting } from '../sessions/sessionSelectors';
+import { selectActiveOuting, selectActivePitcher, selectActiveSession } from '../sessions/sessionSelectors';
 import type { RootState } from '../store';
 
 export const selectChosenType = (state: RootState) => state.charting.pendingTypes.at(-1) ?? state.appState.selectedType;
@@ -25,4 +28,20 @@ export const selectSituation = (state: RootState) =>
 export function selectLastOutcomeName(state: RootState): string | undefined {
     const outcome = selectLastPlay(state)?.outcome;
     return outcome ? OUTCOME_NAMES[outcome] : undefined;
+}
+
+export const selectPlanProgress = createSelector([selectActiveOuting], (outing) => (outing ? derivePlanProgress(outing) : null));
+
+export const selectNextType = (state: RootState) =>
+    state.charting.overrides.type ?? selectPlanProgress(state)?.step?.type ?? selectChosenType(state);
+
+export const selectTarget = (state: RootState) =>
+    selectPlanProgress(state)?.step?.target ?? selectActiveSession(state)?.target ?? null;
+
+export function selectPlanCall(state: RootState): string | undefined {
+    const step = selectPlanProgress(state)?.step;
+    const session = selectActiveSession(state);
+    const pitcher = selectActivePitcher(state);
+    if (!step || !session || !pitcher) return undefined;
+    return describeCall({ pitch: session.pitchLabels[step.type], target: getZoneTarget(step.target, pitcher.throws) });
 }

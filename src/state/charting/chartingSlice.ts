@@ -10,15 +10,29 @@ interface Flash {
     result: PitchResult;
 }
 
+/** Choices that apply to the next pitch only. */
+interface Overrides {
+    /** The strike toggle. */
+    isStrike: boolean;
+    /** Replaces the type that the plan calls for. */
+    type: PitchType | null;
+}
+
 /** The state of Play Ball that is not stored. */
 interface ChartingState {
     /** Type choices whose writes have not settled, oldest first. A choice applies from its tap, not from its commit. */
     pendingTypes: PitchType[];
-    isStrikeToggleOn: boolean;
+    overrides: Overrides;
+    isChoosingTarget: boolean;
     flash: Flash | null;
 }
 
-const initialState: ChartingState = { pendingTypes: [], isStrikeToggleOn: false, flash: null };
+const initialState: ChartingState = {
+    pendingTypes: [],
+    overrides: { isStrike: false, type: null },
+    isChoosingTarget: false,
+    flash: null,
+};
 
 export const chartingSlice = createSlice({
     name: 'charting',
@@ -26,15 +40,25 @@ export const chartingSlice = createSlice({
     reducers: {
         typeChosen(state, { payload }: PayloadAction<PitchType>) {
             state.pendingTypes.push(payload);
+            state.overrides.type = null;
         },
         typeWriteSettled(state) {
             state.pendingTypes.shift();
         },
-        strikeToggleSet(state, { payload }: PayloadAction<boolean>) {
-            state.isStrikeToggleOn = payload;
+        typeOverridden(state, { payload }: PayloadAction<PitchType>) {
+            state.overrides.type = payload;
         },
         strikeTogglePressed(state) {
-            state.isStrikeToggleOn = !state.isStrikeToggleOn;
+            state.overrides.isStrike = !state.overrides.isStrike;
+        },
+        overridesUsed(state) {
+            state.overrides = initialState.overrides;
+        },
+        overridesRestored(state, { payload }: PayloadAction<Overrides>) {
+            state.overrides = payload;
+        },
+        targetModeSet(state, { payload }: PayloadAction<boolean>) {
+            state.isChoosingTarget = payload;
         },
         flashStarted(state, { payload }: PayloadAction<Flash>) {
             state.flash = payload;
@@ -47,5 +71,14 @@ export const chartingSlice = createSlice({
         builder.addMatcher(isAnyOf(activeSessionChanged, appDataLoaded), ({ pendingTypes }) => ({ ...initialState, pendingTypes })),
 });
 
-export const { typeChosen, typeWriteSettled, strikeToggleSet, strikeTogglePressed, flashStarted, flashEnded } =
-    chartingSlice.actions;
+export const {
+    typeChosen,
+    typeWriteSettled,
+    typeOverridden,
+    strikeTogglePressed,
+    overridesUsed,
+    overridesRestored,
+    targetModeSet,
+    flashStarted,
+    flashEnded,
+} = chartingSlice.actions;

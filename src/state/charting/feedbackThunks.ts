@@ -1,5 +1,6 @@
 import { describePitchAloud, getResult, type Pitch } from '../../domain/pitch';
 import { runBestEffort } from '../../services/bestEffort';
+import { selectActiveSession } from '../sessions/sessionSelectors';
 import type { AppThunk } from '../store';
 import { flashStarted } from './chartingSlice';
 
@@ -11,6 +12,7 @@ export function signalResult(pitch: Pitch, { warnsOfLimit = false } = {}): AppTh
         dispatch(flashStarted({ zone: pitch.zone, result }));
         if (isSoundOn) runBestEffort(() => sound.play(result));
         if (isHapticsOn) runBestEffort(() => haptics.play(warnsOfLimit ? 'limit' : result));
-        runBestEffort(() => announceText(describePitchAloud(pitch)));
+        const session = selectActiveSession(getState());
+        if (session) runBestEffort(() => announceText(describePitchAloud(pitch, session.pitchLabels)));
     };
 }

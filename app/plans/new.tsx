@@ -1,0 +1,5 @@
+import { PlanFormScreen } from '../../src/components/plans';
+
+export default function NewPlanRoute() {
+    return <PlanFormScreen mode="new" />;
+}

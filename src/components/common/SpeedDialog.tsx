@@ -1,0 +1,95 @@
+import { useContext, useState } from 'react';
+import { StyleSheet, type GestureResponderEvent } from 'react-native';
+import { EMPTY_VALUE } from '../../domain/format';
+import type { Pitch } from '../../domain/pitch';
+import { classifySpeedDigits, MAX_MPH, MIN_MPH } from '../../domain/speed';
+import { BlockRepeatTapContext } from '../../hooks/useSinglePress';
+import { createThemedStyles, RADIUS, SPACE, useColors } from '../../styles/theme';
+import { AppDialog } from './AppDialog';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Touchable } from './Touchable';
+
+const DIGITS = [...'1234567890'];
+
+interface SpeedDialogProps {
+    pitch: Pick<Pitch, 'seq' | 'mph'>;
+    onChange: (mph: number | null) => void;
+    onClose: () => void;
+}
+
+/** A digit pad that closes as soon as the digits make a speed. */
+export function SpeedDialog({ pitch, onChange, onClose }: SpeedDialogProps) {
+    const styles = useStyles();
+    const colors = useColors();
+    const blockRepeatTap = useContext(BlockRepeatTapContext);
+    const [digits, setDigits] = useState('');
+    const isInvalid = digits !== '' && classifySpeedDigits(digits) === 'invalid';
+
+    function finishEntry(mph: number | null) {
+        onChange(mph);
+        onClose();
+    }
+
+    function appendDigit(digit: string, event: GestureResponderEvent) {
+        const newDigits = isInvalid ? digit : digits + digit;
+        setDigits(newDigits);
+        if (classifySpeedDigits(newDigits) !== 'complete') return;
+        // The pad is beneath this key.
+        blockRepeatTap?.(event);
+        finishEntry(Number(newDigits));
+    }
+
+    return (
+        <AppDialog
+            title={`Speed of pitch #${pitch.seq}`}
+            cancelText={pitch.mph === null ? 'Skip' : `Keep ${pitch.mph}`}
+            onCancel={onClose}
+            confirm={
+                pitch.mph === null
+                    ? undefined
+                    : { mode: 'text', text: 'Remove speed', isDestructive: true, onPress: () => finishEntry(null) }
+            }
+        >
+            <AppText variant="display" isCentered>{`${digits || EMPTY_VALUE} mph`}</AppText>
+            <AppText variant="caption" aria-live="polite" color={isInvalid ? colors.dangerText : colors.mutedText} isCentered>
+                {`${isInvalid ? 'Out of range. ' : ''}Enter ${MIN_MPH} to ${MAX_MPH}`}
+            </AppText>
+            <Row wraps style={styles.keys}>
+                {DIGITS.map((digit) => (
+                    <Touchable
+                        key={digit}
+                        onPress={(event) => appendDigit(digit, event)}
+                        style={styles.key}
+                        testID={`digit-${digit}`}
+                    >
+                        <AppText variant="display" fitsBox>
+                            {digit}
+                        </AppText>
+                    </Touchable>
+                ))}
+                <IconButton
+                    icon="backspace-outline"
+                    label="Delete digit"
+                    onPress={() => setDigits(digits.slice(0, -1))}
+                    style={styles.key}
+                />
+            </Row>
+        </AppDialog>
+    );
+}
+
+const useStyles = createThemedStyles((colors) =>
+    StyleSheet.create({
+        keys: { justifyContent: 'flex-end', columnGap: '2.5%', rowGap: SPACE.sm },
+        key: {
+            width: '31.5%',
+            height: 64,
+            alignItems: 'center',
+            justifyContent: 'center',
+            borderRadius: RADIUS.panel,
+            backgroundColor: colors.tint,
+        },
+    })
+);

@@ -1,0 +1,3 @@
+export { PlanFormScreen } from './PlanFormScreen';
+export { PlanSettings } from './PlanSettings';
+export { PlansScreen } from './PlansScreen';
