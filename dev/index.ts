@@ -5,6 +5,8 @@ import { startApp } from '../src/startApp';
 import { createBrowserAlbum } from './standIns/browserAlbum';
 import { createBrowserAnnouncer } from './standIns/browserAnnouncer';
 import { createBrowserDatabaseFile } from './standIns/browserDatabaseFile';
+import { browserFilePicker } from './standIns/browserFilePicker';
+import { browserShareSheet } from './standIns/browserShareSheet';
 import { browserVoice } from './standIns/browserVoice';
 
 const parameters = new URLSearchParams(window.location.search);
@@ -14,8 +16,10 @@ enableScreens();
 
 startApp({
     ...createCommonServices(),
-    databaseFile: createBrowserDatabaseFile({ loadsSample: parameters.has('sample') }),
+    databaseFile: createBrowserDatabaseFile(parameters),
     album: createBrowserAlbum(parameters.get('album')),
+    shareSheet: browserShareSheet,
+    filePicker: browserFilePicker,
     voice: browserVoice,
     announceText: createBrowserAnnouncer(),
 });

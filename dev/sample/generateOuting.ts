@@ -16,7 +16,7 @@ const SLOWEST_MPH: Record<PitchType, number> = { FB: 54, CB: 43, SL: 48, CH: 45 
 // Repeated items are picked more often.
 const TYPE_MIX: PitchType[] = ['FB', 'FB', 'FB', 'FB', 'FB', 'CB', 'CB', 'SL', 'CH', 'CH', 'CH'];
 const USUAL_ZONES: Zone[] = [1, 1, 1, 2, 2, 3, 3, 3, 3, 3, 4, 4, 4, 5, 6, 7, 8, 9, 11, 12];
-const CHANGE_UP_ZONES: Zone[] = [3, 4, 8, 9, 9, 9, 10, 10, 10];
+const CHANGE_UP_ZONES: Zone[] = [3, 8, 9, 9, 9, 9, 10, 10, 10];
 const STRIKE_ZONE_CALLS: (Call | null)[] = [null, null, 'swing', 'foul', 'inPlay', 'inPlay'];
 const BALL_ZONE_CALLS: (Call | null)[] = [null, null, null, null, null, null, null, 'swing'];
 

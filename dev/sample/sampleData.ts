@@ -50,3 +50,19 @@ const PROFILES: PitcherProfile[] = [
 export function createSampleData(now: Date): AppData {
     return generateAppData(PROFILES, now, 7);
 }
+
+/** Five pitchers with five sessions each and every option on. The first pitcher is in a game. */
+export function createFullData(now: Date, pitchesPerSession: number, seed: number): AppData {
+    const options = { pitchCount: pitchesPerSession, tracksCount: true, usesTargets: true, recordsSpeed: true };
+    const profiles = [1, 2, 3, 4, 5].map((number): PitcherProfile => ({
+        details: { name: `Pitcher ${number}`, level: '17-18' },
+        outings: [
+            { ...options, kind: 'game', daysAgo: 20 },
+            { ...options, kind: 'bullpen', daysAgo: 16 },
+            { ...options, kind: 'game', daysAgo: 12 },
+            { ...options, kind: 'bullpen', daysAgo: 9 },
+            { ...options, kind: 'game', daysAgo: number === 1 ? 0 : 6, isActive: number === 1 },
+        ],
+    }));
+    return generateAppData(profiles, now, seed);
+}

@@ -4,13 +4,13 @@ import { loadSampleIfEmpty } from '../sample/loadSample';
 import { acquireTabLock } from './tabLock';
 
 /** The same SQLite adapter as on a phone, with the sample data on request. */
-export function createBrowserDatabaseFile({ loadsSample }: { loadsSample: boolean }): DatabaseFile {
+export function createBrowserDatabaseFile(parameters: URLSearchParams): DatabaseFile {
     const tabLock = acquireTabLock();
     return {
         async open() {
             await tabLock;
             const connection = await openExpoConnection(DATABASE_FILE_NAME);
-            if (loadsSample) await loadSampleIfEmpty(connection);
+            if (parameters.has('sample')) await loadSampleIfEmpty(connection, parameters);
             return connection;
         },
     };

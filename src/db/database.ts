@@ -31,6 +31,14 @@ interface PitchCollection extends Omit<SessionCollection<Pitch>, 'remove'> {
     removeLast(sessionId: string): Promise<void>;
 }
 
+/** The data that the last restore replaced, as the text of a backup. */
+interface ReplacedData {
+    exists(): Promise<boolean>;
+    /** Rejects if there is none. */
+    read(): Promise<string>;
+    write(backupText: string): Promise<void>;
+}
+
 /** Inserts reject a sixth pitcher, a pitcher's sixth session and a second active session. */
 export interface Tables {
     pitchers: Collection<Pitcher>;
@@ -41,6 +49,7 @@ export interface Tables {
     plans: Collection<Plan>;
     settings: SingleRow<Settings>;
     appState: SingleRow<AppState>;
+    replacedData: ReplacedData;
 }
 
 /** Calls run one at a time, in call order. A call on a table is its own transaction. */

@@ -41,15 +41,21 @@ export const pitcherDetailsSchema = z.object({
     pitchLabels: pitchLabelsSchema,
 });
 
-export const dateSchema = z.iso.date('Not a real date');
+export const dateSchema = z.iso.date('Not a real date').check(z.regex(/^(19|2\d)/, 'Not a real date'));
 
 export const stepPitchCountSchema = z.int().check(z.gte(1), z.lte(MAX_STEP_PITCHES));
+
+/** Checks the length first, so that an oversized list is refused without reading its items. */
+export function createStepsSchema<Step>(stepSchema: z.ZodMiniType<Step, Step>) {
+    const listSchema = z
+        .custom<Step[]>(Array.isArray)
+        .check(z.minLength(1, 'Add at least one step'), z.maxLength(MAX_PLAN_STEPS, `Use ${MAX_PLAN_STEPS} steps or fewer`));
+    return z.pipe(listSchema, z.array(stepSchema));
+}
 
 const planStepSchema = z.object({ pitch: z.enum(PITCH_LABELS), target: z.enum(PLAN_TARGETS), pitchCount: stepPitchCountSchema });
 
 export const planDetailsSchema = z.object({
     name: nameSchema,
-    steps: z
-        .array(planStepSchema)
-        .check(z.minLength(1, 'Add at least one step'), z.maxLength(MAX_PLAN_STEPS, `Use ${MAX_PLAN_STEPS} steps or fewer`)),
+    steps: createStepsSchema(planStepSchema),
 });

@@ -3,8 +3,12 @@ import type { SessionSetup } from './session';
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
+export const PAPER_SIZES = ['Letter', 'A4'] as const;
+export type PaperSize = (typeof PAPER_SIZES)[number];
+
 export interface Settings {
     appearance: Appearance;
+    paperSize: PaperSize;
     isSoundOn: boolean;
     isHapticsOn: boolean;
     isSpeechOn: boolean;
@@ -16,6 +20,7 @@ export interface Settings {
 
 export const DEFAULT_SETTINGS: Settings = {
     appearance: 'system',
+    paperSize: 'Letter',
     isSoundOn: true,
     isHapticsOn: true,
     isSpeechOn: false,

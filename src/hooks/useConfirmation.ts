@@ -4,9 +4,12 @@ import { useRequiredContext } from './useRequiredContext';
 export interface ConfirmationRequest {
     title: string;
     message: string;
-    confirmText: string;
+    /** Without it, the dialog is a notice with one button. */
+    confirmText?: string;
     cancelText?: string;
     isDestructive?: boolean;
+    /** An action that leaves the question open. */
+    sideAction?: { text: string; onPress: () => unknown; testID: string };
 }
 
 /** Resolves to false on Cancel, on a tap outside the dialog and on Android's back button. */

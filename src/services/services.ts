@@ -2,7 +2,9 @@ import type { Album } from './album/album';
 import type { ViewCapture } from './capture/viewCapture';
 import type { DatabaseFile } from './databaseFile/databaseFile';
 import type { Display } from './display/display';
+import type { FilePicker } from './filePicker/filePicker';
 import type { Haptics } from './haptics/haptics';
+import type { ShareSheet } from './sharing/shareSheet';
 import type { SoundPlayer } from './sound/soundPlayer';
 import type { Voice } from './voice/voice';
 
@@ -15,6 +17,8 @@ export interface Services {
     display: Display;
     capture: ViewCapture;
     album: Album;
+    shareSheet: ShareSheet;
+    filePicker: FilePicker;
     /** Speaks through the screen reader, if one is on. */
     announceText(text: string): void;
     createId(): string;

@@ -4,6 +4,7 @@ import type { Database } from '../db/database';
 import { createSerialQueue, type Enqueue } from '../db/serialQueue';
 import type { Services } from '../services/services';
 import { appStateSlice } from './appState/appStateSlice';
+import { backupSlice, replacedDataFound } from './backup/backupSlice';
 import { chartingSlice } from './charting/chartingSlice';
 import { eventsSlice } from './events/eventsSlice';
 import { appDataLoaded } from './loadActions';
@@ -18,6 +19,7 @@ import { workloadSlice } from './workload/workloadSlice';
 
 const rootReducer = combineReducers({
     appState: appStateSlice.reducer,
+    backup: backupSlice.reducer,
     charting: chartingSlice.reducer,
     events: eventsSlice.reducer,
     pitchers: pitchersSlice.reducer,
@@ -50,5 +52,6 @@ export async function createAppStore(services: Services, database: Database) {
             getDefaultMiddleware({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }),
     });
     store.dispatch(appDataLoaded(await database.runTransaction(readAppData)));
+    if (await database.replacedData.exists()) store.dispatch(replacedDataFound());
     return store;
 }

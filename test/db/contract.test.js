@@ -96,6 +96,13 @@ describe.each([
         });
     });
 
+    test('keeps only the last replaced data', async () => {
+        expect(await database.replacedData.exists()).toBe(false);
+        await database.replacedData.write('first');
+        await database.replacedData.write('second');
+        expect(await database.replacedData.read()).toBe('second');
+    });
+
     test('rolls back a transaction that throws', async () => {
         const expectedData = await readAppData(database);
         const transaction = database.runTransaction(async (tables) => {

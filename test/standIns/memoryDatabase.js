@@ -73,6 +73,11 @@ function createTables(data) {
         plans: createCollection(data, 'plans'),
         settings: createSingleRow(data, 'settings'),
         appState: createSingleRow(data, 'appState'),
+        replacedData: {
+            exists: async () => data.backupText !== undefined,
+            read: async () => data.backupText ?? Promise.reject(new Error('replacedData is empty')),
+            write: async (backupText) => void (data.backupText = backupText),
+        },
     };
 }
 

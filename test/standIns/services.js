@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { buildFile } from '../support/builders';
 import { openNodeConnection } from './nodeConnection';
 
 function createRecordingPlayer() {
@@ -33,6 +34,21 @@ function createDisplay() {
     return display;
 }
 
+function createShareSheet() {
+    const sharedFiles = [];
+    const shareFile = async (content, fileName, paperSize) => void sharedFiles.push({ content, fileName, paperSize });
+    return { sharedFiles, shareImage: shareFile, sharePdf: shareFile, shareJson: shareFile };
+}
+
+/** Picks a file that holds `text`, or cancels while that is null. */
+function createFilePicker() {
+    const filePicker = {
+        text: null,
+        pickFile: async (readFile) => (filePicker.text === null ? null : readFile(buildFile(filePicker.text))),
+    };
+    return filePicker;
+}
+
 /** Services that record their calls, on an in-memory SQLite. The clock starts on Monday 2027-01-11 and advances 1 ms a read. */
 export function createTestServices(connection = openNodeConnection()) {
     let timestamp = new Date(2027, 0, 11, 18).getTime();
@@ -44,6 +60,8 @@ export function createTestServices(connection = openNodeConnection()) {
         sound: createRecordingPlayer(),
         capture: { captureImage: (_viewRef, consumeImage) => consumeImage('file:///capture.png') },
         album: createAlbum(),
+        shareSheet: createShareSheet(),
+        filePicker: createFilePicker(),
         haptics: createRecordingPlayer(),
         voice: { spokenTexts, speak: async (text) => void spokenTexts.push(text) },
         display: createDisplay(),

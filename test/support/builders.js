@@ -77,3 +77,8 @@ export function buildPitches(items) {
 export function buildOuting(items, sessionOverrides) {
     return { session: buildSession(sessionOverrides), pitches: buildPitches(items), events: [] };
 }
+
+export function buildFile(content) {
+    const bytes = Buffer.from(content);
+    return { byteCount: bytes.length, readBytes: async () => new Uint8Array(bytes) };
+}

@@ -14,7 +14,7 @@ export function PitcherDetail({ pitcher }: PitcherDetailProps) {
         <Card title={pitcher.name}>
             {pitcher.notes !== null && <AppText isMuted>{pitcher.notes}</AppText>}
 
-            <StoredSessions pitcherId={pitcher.id} />
+            <StoredSessions pitcher={pitcher} />
             <Row wraps style={styles.actions}>
                 <ActionButton mode="text" text="Edit pitcher" icon="pencil-outline" onPress={openEditForm} testID="edit-pitcher" />
                 <ActionButton

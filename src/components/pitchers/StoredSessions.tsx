@@ -1,20 +1,22 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import type { Pitcher } from '../../domain/pitcher';
 import { describeSession } from '../../domain/session';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { showTab } from '../../navigation';
 import { useAppDispatch } from '../../state/hooks';
 import { sessionOpened } from '../../state/review/reviewSlice';
 import { selectPitcherOutings } from '../../state/sessions/sessionSelectors';
-import { AppText, Fill, IconButton, OutingRow, Row } from '../common';
+import { sharePitcherReport } from '../../state/sharing/sharingThunks';
+import { ActionRow, AppText, Fill, IconButton, OutingRow, Row } from '../common';
 
 interface StoredSessionsProps {
-    pitcherId: string;
+    pitcher: Pitcher;
 }
 
-export function StoredSessions({ pitcherId }: StoredSessionsProps) {
+export function StoredSessions({ pitcher }: StoredSessionsProps) {
     const dispatch = useAppDispatch();
-    const outings = useFocusedSelector((state) => selectPitcherOutings(state, pitcherId));
+    const outings = useFocusedSelector((state) => selectPitcherOutings(state, pitcher.id));
 
     function openSession(sessionId: string) {
         dispatch(sessionOpened(sessionId));
@@ -43,6 +45,13 @@ export function StoredSessions({ pitcherId }: StoredSessionsProps) {
                     />
                 </Row>
             ))}
+            <ActionRow
+                icon="file-document-outline"
+                title="Share PDF report"
+                description="Sessions, progress and workload"
+                onPress={() => dispatch(sharePitcherReport(pitcher))}
+                testID="share-pitcher-report"
+            />
         </View>
     );
 }

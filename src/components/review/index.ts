@@ -1,4 +1,5 @@
 export { PitchTable } from './PitchTable';
 export { ReviewScreen, NoPitches, type ReviewProps } from './ReviewScreen';
 export { SessionHeading } from './SessionHeading';
-export { SnapshotArea, SnapshotActions } from './Snapshot';
+export { SnapshotActions } from './SnapshotActions';
+export { SnapshotArea } from './SnapshotArea';

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import type { Appearance, Settings } from '../../domain/settings';
+import { PAPER_SIZES, type Appearance, type Settings } from '../../domain/settings';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { updateSettings } from '../../state/settings/settingsThunks';
 import { ActionRow, ChoiceGroup, Screen, ScrollColumn, SwitchRow, type Choice } from '../common';
 import { PlanSettings } from '../plans';
+import { BackupSettings } from './BackupSettings';
 import { SettingsSection } from './SettingsSection';
 
 const APPEARANCE_CHOICES: Choice<Appearance>[] = [
@@ -11,6 +12,8 @@ const APPEARANCE_CHOICES: Choice<Appearance>[] = [
     { value: 'light', text: 'Light', testID: 'appearance-light' },
     { value: 'dark', text: 'Dark', testID: 'appearance-dark' },
 ];
+
+const PAPER_CHOICES = PAPER_SIZES.map((size) => ({ value: size, text: size, testID: `paper-${size}` }));
 
 export function SettingsScreen() {
     const dispatch = useAppDispatch();
@@ -50,6 +53,19 @@ export function SettingsScreen() {
                 </SettingsSection>
                 <SettingsSection title="Bullpen plans">
                     <PlanSettings />
+                </SettingsSection>
+                <SettingsSection title="Your data">
+                    <BackupSettings />
+                </SettingsSection>
+                <SettingsSection title="Paper for reports">
+                    <ChoiceGroup
+                        label="Paper for reports"
+                        choices={PAPER_CHOICES}
+                        value={settings.paperSize}
+                        onChange={(paperSize) => saveSettings({ paperSize })}
+                        hidesLabel
+                        fillsRow
+                    />
                 </SettingsSection>
                 <SettingsSection title="Help">
                     <ActionRow

@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { ConfirmationContext, type ConfirmationRequest, type RequestConfirmation } from '../../hooks/useConfirmation';
-import { AppDialog, AppText } from '../common';
+import { ActionButton, AppDialog, AppText } from '../common';
 
 interface PendingRequest extends ConfirmationRequest {
     resolve: (isConfirmed: boolean) => void;
@@ -33,13 +33,18 @@ export function ConfirmationProvider({ children }: ConfirmationProviderProps) {
                     title={request.title}
                     cancelText={request.cancelText}
                     onCancel={() => answerRequest(false)}
-                    confirm={{
-                        text: request.confirmText,
-                        isDestructive: request.isDestructive,
-                        onPress: () => answerRequest(true),
-                    }}
+                    confirm={
+                        request.confirmText === undefined
+                            ? undefined
+                            : {
+                                  text: request.confirmText,
+                                  isDestructive: request.isDestructive,
+                                  onPress: () => answerRequest(true),
+                              }
+                    }
                 >
-                    <AppText>{request.message}</AppText>
+                    <AppText testID="dialog-message">{request.message}</AppText>
+                    {request.sideAction && <ActionButton mode="outlined" {...request.sideAction} />}
                 </AppDialog>
             )}
         </ConfirmationContext>

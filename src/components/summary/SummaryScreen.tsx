@@ -32,7 +32,7 @@ const SummaryContent = memo(function SummaryContent({ review }: ReviewProps) {
     );
     const details = (
         <>
-            <SnapshotActions viewRef={snapshotRef} testIDName="snapshot" />
+            <SnapshotActions review={review} viewRef={snapshotRef} testIDName="snapshot" />
             <FindingsCard review={review} />
             <GameCard outing={outing} />
             {speedTable && (

@@ -46,7 +46,7 @@ const ZoneContent = memo(function ZoneContent({ review }: ReviewProps) {
     const details = (
         <>
             <AccuracyCard review={review} filter={labelFilter} />
-            <SnapshotActions viewRef={snapshotRef} testIDName="zone-snapshot" />
+            <SnapshotActions review={review} viewRef={snapshotRef} testIDName="zone-snapshot" />
         </>
     );
     return <Columns first={grid} second={details} />;

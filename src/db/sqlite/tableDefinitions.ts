@@ -87,6 +87,7 @@ export const SETTINGS: TableDefinition<Settings> = {
     name: 'settings',
     columns: {
         appearance: 'scalar',
+        paperSize: 'scalar',
         isSoundOn: 'boolean',
         isHapticsOn: 'boolean',
         isSpeechOn: 'boolean',

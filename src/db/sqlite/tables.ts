@@ -28,5 +28,16 @@ export function createTables(connection: SqlConnection): Tables {
         plans: createCollection(connection, PLANS),
         settings: createSingleRow(connection, SETTINGS),
         appState: createSingleRow(connection, APP_STATE),
+        replacedData: {
+            exists: async () => (await connection.readValue('SELECT count(*) FROM replacedData')) === 1,
+            async read() {
+                const backupText = await connection.readValue('SELECT backup FROM replacedData');
+                if (typeof backupText !== 'string') throw new Error('Table replacedData has 0 rows, expected 1');
+                return backupText;
+            },
+            async write(backupText) {
+                await connection.runStatement('REPLACE INTO replacedData (id, backup) VALUES (1, ?1)', [backupText]);
+            },
+        },
     };
 }

@@ -3,7 +3,7 @@ import { formatPercent } from '../format';
 import type { Outing } from '../outing';
 import type { Pitch } from '../pitch';
 import { findTypeByLabel, PITCH_TYPES, type PitchLabel } from '../pitchTypes';
-import type { Totals, TypeTable } from './figures';
+import type { Figure, Totals, TypeTable } from './figures';
 
 export function computeTotals(pitches: readonly Pitch[]): Totals {
     const pitchCount = pitches.length;
@@ -15,6 +15,16 @@ export function computeTotals(pitches: readonly Pitch[]): Totals {
         strikePercent: formatPercent(strikeCount, pitchCount),
         strikeRate: pitchCount === 0 ? 0 : strikeCount / pitchCount,
     };
+}
+
+export function listTotalFigures(pitches: readonly Pitch[]): Figure[] {
+    const { pitchCount, strikeCount, ballCount, strikePercent } = computeTotals(pitches);
+    return [
+        { id: 'summary-pitches', label: 'Pitches', value: pitchCount },
+        { id: 'summary-strikes', label: 'Strikes', value: strikeCount },
+        { id: 'summary-balls', label: 'Balls', value: ballCount },
+        { id: 'summary-strike-pct', label: 'Strike %', value: strikePercent },
+    ];
 }
 
 export type LabelFilter = PitchLabel | 'all';

@@ -1,5 +1,6 @@
 import { PITCHER_LIMIT_MESSAGE, type PitcherDetails } from '../../domain/pitcher';
-import { commitMetadata, queueWrite, RuleViolationError, type WriteThunk } from '../writes';
+import { RuleViolationError } from '../toast/reportFailure';
+import { commitMetadata, queueWrite, type WriteThunk } from '../writes';
 import { selectIsAtPitcherLimit, selectPitchers } from './pitcherSelectors';
 
 export function addPitcher(details: PitcherDetails): WriteThunk {

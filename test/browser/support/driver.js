@@ -48,6 +48,18 @@ export function createDriver(page) {
         async chooseType(type) {
             if (!(await page.getByTestId(`type-${type}`).isChecked())) await app.tapIds(`type-${type}`);
         },
+        async chooseFile(testId, file) {
+            const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tapIds(testId)]);
+            await chooser.setFiles(file);
+        },
+        /** Restores from Pitchers, then relaunches. */
+        async restoreBackup(file) {
+            await app.tapIds('open-settings');
+            await app.chooseFile('restore-backup', file);
+            await app.tapIds('confirm');
+            await app.expectVisibleText('Backup restored');
+            await app.launch();
+        },
         async downloadFile(testId) {
             const [download] = await Promise.all([page.waitForEvent('download'), app.tapIds(testId)]);
             return download;

@@ -1,10 +1,7 @@
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ViewRef } from '../../services/capture/viewCapture';
-import { useAppDispatch } from '../../state/hooks';
-import { saveSnapshot } from '../../state/review/snapshotThunks';
 import { createThemedStyles, SPACE } from '../../styles/theme';
-import { ActionButton } from '../common';
 
 interface SnapshotAreaProps {
     viewRef: ViewRef;
@@ -19,24 +16,6 @@ export function SnapshotArea({ viewRef, children }: SnapshotAreaProps) {
         <View ref={viewRef} collapsable={false} style={styles.area} testID="snapshot-area">
             {children}
         </View>
-    );
-}
-
-interface SnapshotActionsProps {
-    viewRef: ViewRef;
-    /** The save button gets the id `save-<name>`. */
-    testIDName: string;
-}
-
-export function SnapshotActions({ viewRef, testIDName }: SnapshotActionsProps) {
-    const dispatch = useAppDispatch();
-    return (
-        <ActionButton
-            text="Save snapshot"
-            icon="camera-outline"
-            onPress={() => dispatch(saveSnapshot(viewRef))}
-            testID={`save-${testIDName}`}
-        />
     );
 }
 
