@@ -2,6 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import { expoAlbum } from './src/services/album/expoAlbum';
 import { runBestEffort } from './src/services/bestEffort';
 import { createCommonServices } from './src/services/commonServices';
+import { expoDatabaseFile } from './src/services/databaseFile/expoDatabaseFile';
 import { expoFilePicker } from './src/services/filePicker/expoFilePicker';
 import { createExpoShareSheet, deleteOldExports } from './src/services/sharing/expoShareSheet';
 import { createExpoVoice } from './src/services/voice/expoVoice';
@@ -9,6 +10,7 @@ import { startApp } from './src/startApp';
 
 startApp({
     ...createCommonServices(),
+    databaseFile: expoDatabaseFile,
     album: expoAlbum,
     shareSheet: createExpoShareSheet(),
     filePicker: expoFilePicker,

@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import { DATABASE_FILE_NAME, openExpoConnection } from '../db/sqlite/expoConnection';
 import { viewShotCapture } from './capture/viewShotCapture';
 import { expoDisplay } from './display/expoDisplay';
 import { expoHaptics } from './haptics/expoHaptics';
@@ -9,7 +8,6 @@ import { createExpoSoundPlayer } from './sound/expoSoundPlayer';
 /** The services that every entry point uses unchanged. */
 export function createCommonServices() {
     return {
-        databaseFile: { open: () => openExpoConnection(DATABASE_FILE_NAME) },
         sound: createExpoSoundPlayer(),
         haptics: expoHaptics,
         display: expoDisplay,

@@ -58,7 +58,7 @@ const HeatGridCell = memo(function HeatGridCell({ zone, count, percent, level, i
     const label = `${describeZone(zone)}: ${formatPitchCount(count)}, ${percent}`;
     return (
         <View accessible role="img" aria-label={label} style={[cellStyle, { backgroundColor: shade?.fill }]}>
-            {isTarget && <Mitt size={20} />}
+            {isTarget && <Mitt size={20} style={styles.mitt} />}
             <AppText variant="title" color={shade?.text} fitsBox testID={`${testID}-count`}>
                 {count}
             </AppText>
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     container: { gap: SPACE.sm },
     fill: { flex: 1 },
     square: { width: '100%', aspectRatio: 1.08 },
+    mitt: { position: 'absolute', top: 5, left: 5 },
     legend: { justifyContent: 'center' },
     scale: { flexDirection: 'row', borderWidth: 1 },
     swatch: { width: 18, height: 12 },

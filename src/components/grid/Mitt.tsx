@@ -1,17 +1,18 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 import { SCOREBOARD } from '../../styles/theme';
 
 interface MittProps {
     size: number;
+    style: StyleProp<ViewStyle>;
     testID?: string;
 }
 
-/** Marks the target, in the top left corner of its cell. */
-export const Mitt = memo(function Mitt({ size, testID }: MittProps) {
+/** Marks the target. */
+export const Mitt = memo(function Mitt({ size, style, testID }: MittProps) {
     return (
-        <View style={styles.corner} testID={testID}>
+        <View style={style} testID={testID}>
             <Svg
                 width={size}
                 height={size}
@@ -31,8 +32,4 @@ export const Mitt = memo(function Mitt({ size, testID }: MittProps) {
             </Svg>
         </View>
     );
-});
-
-const styles = StyleSheet.create({
-    corner: { position: 'absolute', top: 5, left: 5, pointerEvents: 'none' },
 });

@@ -57,13 +57,14 @@ export function PadCell({ zone, isChoosingTarget }: PadCellProps) {
             ]}
             testID={`pad-${zone}`}
         >
-            {isTarget && <Mitt size={30} testID="target-mitt" />}
-            {lastPitch ? (
+            {isTarget && <Mitt size={36} style={styles.untouchable} testID="target-mitt" />}
+            {lastPitch && (
                 <View style={[styles.marker, { backgroundColor: colors[getResult(lastPitch)] }]} testID="last-pitch-marker">
                     <AppText variant="smallLabel" color={colors.onFill} fitsBox>{`#${lastPitch.seq}`}</AppText>
                 </View>
-            ) : (
-                <AppText color={flash ? colors.onFill : colors.mutedText} fitsBox style={styles.number}>
+            )}
+            {!lastPitch && !isTarget && (
+                <AppText color={flash ? colors.onFill : colors.mutedText} fitsBox style={styles.untouchable}>
                     {zone}
                 </AppText>
             )}
@@ -75,9 +76,9 @@ export function PadCell({ zone, isChoosingTarget }: PadCellProps) {
 const useStyles = createThemedStyles((colors) =>
     StyleSheet.create({
         targetChoice: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.warningText },
-        target: { backgroundColor: colors.warningTint },
+        target: { flexDirection: 'row', backgroundColor: colors.warningTint },
         pressed: { backgroundColor: colors.outline },
-        number: { pointerEvents: 'none', userSelect: 'none' },
+        untouchable: { pointerEvents: 'none' },
         marker: {
             minWidth: 40,
             height: 40,

@@ -1,15 +1,12 @@
 import { useFonts } from 'expo-font';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { useServices } from '../../hooks/useServices';
-import { openStore } from '../../state/openStore';
-import type { AppStore } from '../../state/store';
+import { openStore, type OpenResult } from '../../state/openStore';
 import { FONT_SOURCES } from '../../styles/fonts';
 import { AppFrame } from './AppFrame';
 import { DatabaseErrorScreen } from './DatabaseErrorScreen';
 import { HideSplashScreen } from './HideSplashScreen';
-
-type LaunchState = { status: 'opening' } | { status: 'ready'; store: AppStore } | { status: 'failed'; error: unknown };
 
 interface StoreProviderProps {
     children: ReactNode;
@@ -21,26 +18,17 @@ interface StoreProviderProps {
  */
 export function StoreProvider({ children }: StoreProviderProps) {
     const services = useServices();
+    const [result, setResult] = useState<OpenResult>();
+    useEffect(() => void openStore(services).then(setResult), [services]);
     const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-    const [launch, setLaunch] = useState<LaunchState>({ status: 'opening' });
-
-    const openDatabase = useCallback(
-        () =>
-            openStore(services).then(
-                (store) => setLaunch({ status: 'ready', store }),
-                (error: unknown) => setLaunch({ status: 'failed', error })
-            ),
-        [services]
-    );
-    useEffect(() => void openDatabase(), [openDatabase]);
 
     const areFontsSettled = areFontsLoaded || fontError !== null;
-    if (!areFontsSettled || launch.status === 'opening') return null;
-    if (launch.status === 'ready') return <Provider store={launch.store}>{children}</Provider>;
+    if (!areFontsSettled || !result) return null;
+    if ('store' in result) return <Provider store={result.store}>{children}</Provider>;
     return (
         <AppFrame>
             <HideSplashScreen />
-            <DatabaseErrorScreen onRetry={openDatabase} />
+            <DatabaseErrorScreen failure={result.failure} onResult={setResult} />
         </AppFrame>
     );
 }

@@ -113,12 +113,13 @@ export function computeFindings(review: OutingReview): { findings: Finding[]; em
         };
     }
 
+    const { throws } = review.pitcher;
     const weakTypes = findWeakTypes(review);
-    // Beside a weak type every other type looks strong, so strengths are judged without it.
+    // A weak type makes every other type look strong and can skew the misses by itself, so both are judged without it.
     const otherPitches = pitches.filter((pitch) => !weakTypes.some(({ type }) => type === pitch.type));
     const findings = [
         ...weakTypes,
-        ...findMissPattern(pitches, review.pitcher.throws),
+        ...(findDominantMiss(otherPitches, throws) ? findMissPattern(pitches, throws) : []),
         ...findChangeSinceEarlierSessions(review),
         ...findStrongTypes(otherPitches, session.pitchLabels),
         ...findChangeWithinSession(pitches),

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { test as baseTest, expect } from '@playwright/test';
 
 /** Uses the app as a coach does, through its test ids. */
@@ -59,6 +60,13 @@ export function createDriver(page) {
             await app.tapIds('confirm');
             await app.expectVisibleText('Backup restored');
             await app.launch();
+        },
+        /** Relaunches and returns the contents of a backup. */
+        async readStoredData() {
+            await app.launch();
+            await app.tapIds('tab-pitchers', 'open-settings');
+            const download = await app.downloadFile('export-backup');
+            return JSON.parse(readFileSync(await download.path(), 'utf8'));
         },
         async downloadFile(testId) {
             const [download] = await Promise.all([page.waitForEvent('download'), app.tapIds(testId)]);

@@ -57,6 +57,7 @@ export const SCREENS = [
     ...Object.entries(SAMPLE_SCREENS).map(([name, testIds]) => ({ name, url: '/?sample', testIds })),
     ...Object.entries(EMPTY_SCREENS).map(([name, testIds]) => ({ name, url: '/', testIds })),
     { name: 'photo-denied', url: '/?sample&album=denied', testIds: ['tab-summary', 'save-snapshot'] },
+    { name: 'database-error', url: '/?database=unavailable', testIds: [] },
     { name: 'not-found', url: '/no-such-page', testIds: [] },
 ];
 

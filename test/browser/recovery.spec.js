@@ -1,0 +1,69 @@
+import { chromium, expect } from '@playwright/test';
+import { createDriver, test } from './support/driver';
+
+const KILL_COUNT = 8;
+
+async function launchProfile(options = {}) {
+    const { launchOptions, baseURL, viewport, hasTouch } = test.info().project.use;
+    const context = await chromium.launchPersistentContext(test.info().outputPath('profile'), {
+        ...launchOptions,
+        baseURL,
+        viewport,
+        hasTouch,
+        ...options,
+    });
+    const page = await context.newPage();
+    return { context, page, app: createDriver(page) };
+}
+
+/** Returns a function that sends SIGKILL to every process of the browser that this test launched. */
+async function createBrowserKiller(context) {
+    const devTools = await context.browser().newBrowserCDPSession();
+    const { processInfo } = await devTools.send('SystemInfo.getProcessInfo');
+    const browserProcessId = processInfo.find(({ type }) => type === 'browser').id;
+    // Playwright starts the browser as the leader of its own process group.
+    return () => Promise.all([context.waitForEvent('close'), process.kill(-browserProcessId, 'SIGKILL')]);
+}
+
+test(`no shown pitch is lost when the browser is killed mid-game, ${KILL_COUNT} times`, async () => {
+    let shownCount = 0;
+    for (let killIndex = 0; killIndex <= KILL_COUNT; killIndex++) {
+        const { context, page, app } = await launchProfile();
+        await (killIndex === 0 ? app.launchCharting() : app.launch());
+        const storedCount = Number(await page.getByTestId('total-pitches').textContent());
+        expect([shownCount, shownCount + 1]).toContain(storedCount);
+
+        const killBrowser = await createBrowserKiller(context);
+        await app.tapIds('pad-1', 'pad-9', 'pad-3');
+        shownCount = storedCount + 3;
+        await app.expectTexts({ 'total-pitches': String(shownCount) });
+        // This pitch is being written as the browser dies.
+        await page.getByTestId('pad-5').dispatchEvent('click');
+        await (killIndex < KILL_COUNT ? killBrowser() : context.close());
+    }
+});
+
+test('a session keeps its date in another time zone', async () => {
+    const east = await launchProfile({ timezoneId: 'Pacific/Kiritimati' });
+    await east.app.launchCharting();
+    const expectedDetails = await east.page.getByTestId('live-session-details').textContent();
+    await east.app.tapIds('pad-1');
+    await east.app.expectTexts({ 'total-pitches': '1' });
+    await east.context.close();
+
+    // Always a day behind Kiritimati.
+    const west = await launchProfile({ timezoneId: 'Pacific/Honolulu' });
+    await west.app.launch();
+    await west.app.expectTexts({ 'live-session-details': expectedDetails });
+    await west.context.close();
+});
+
+test('a database that will not open is set aside for a backup', async ({ app, page }) => {
+    await app.launch('?sample');
+    await page.goto('/?database=unavailable');
+    await app.chooseFile('restore-backup', 'test/fixtures/backup-v1.json');
+    await app.tapIds('confirm');
+    await app.expectVisibleText('2 of 5');
+    await app.launch();
+    await app.expectVisibleText('2 of 5');
+});
