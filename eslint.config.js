@@ -32,6 +32,11 @@ const ITERATOR_HELPER = {
     message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
 };
 
+const RAW_TEXT = {
+    selector: ':matches(JSXElement[openingElement.name.name!="AppText"], JSXFragment) > JSXText[value=/^ +$|\\S/]',
+    message: 'A phone renders text, even a single space, only inside AppText.',
+};
+
 module.exports = defineConfig([
     { ignores: ['dist', '**/.expo', 'ios', 'android', '**/expo-env.d.ts'] },
     expoConfig,
@@ -53,7 +58,7 @@ module.exports = defineConfig([
         files: ['index.ts', 'app/**', 'src/**'],
         rules: {
             'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
-            'no-restricted-syntax': ['error', ITERATOR_HELPER],
+            'no-restricted-syntax': ['error', ITERATOR_HELPER, RAW_TEXT],
             'no-restricted-globals': ['error', 'crypto', 'Iterator', 'window', 'document', 'navigator', 'localStorage', 'Buffer'],
         },
     },

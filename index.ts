@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
 import { expoAlbum } from './src/services/album/expoAlbum';
 import { runBestEffort } from './src/services/bestEffort';
 import { createCommonServices } from './src/services/commonServices';
@@ -15,7 +14,6 @@ startApp({
     shareSheet: createExpoShareSheet(),
     filePicker: expoFilePicker,
     voice: createExpoVoice(),
-    announceText: AccessibilityInfo.announceForAccessibility,
 });
 
 runBestEffort(deleteOldExports);

@@ -3,7 +3,6 @@ import { enableScreens } from 'react-native-screens';
 import { createCommonServices } from '../src/services/commonServices';
 import { startApp } from '../src/startApp';
 import { createBrowserAlbum } from './standIns/browserAlbum';
-import { createBrowserAnnouncer } from './standIns/browserAnnouncer';
 import { createBrowserDatabaseFile } from './standIns/browserDatabaseFile';
 import { browserFilePicker } from './standIns/browserFilePicker';
 import { browserShareSheet } from './standIns/browserShareSheet';
@@ -21,5 +20,4 @@ startApp({
     shareSheet: browserShareSheet,
     filePicker: browserFilePicker,
     voice: browserVoice,
-    announceText: createBrowserAnnouncer(),
 });

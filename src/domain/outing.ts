@@ -19,6 +19,10 @@ export interface OutingReview {
     history: readonly Outing[];
 }
 
+export function isDiscardedOnEnd({ session, pitches }: Outing): boolean {
+    return session.status === 'active' && pitches.length === 0;
+}
+
 const STALE_AFTER_MS = 6 * 60 * 60 * 1000;
 
 /** Whether the last activity was both on an earlier day and over six hours ago, so a game that passes midnight is not stale. */

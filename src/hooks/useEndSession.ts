@@ -1,4 +1,5 @@
 import { formatPitchCount } from '../domain/format';
+import { isDiscardedOnEnd } from '../domain/outing';
 import { showTab } from '../navigation';
 import { useAppStore } from '../state/hooks';
 import { selectActiveOuting } from '../state/sessions/sessionSelectors';
@@ -12,17 +13,20 @@ export function useEndSession(): () => Promise<void> {
 
     return async () => {
         await dispatch(waitForWrites());
-        const pitchCount = selectActiveOuting(getState())?.pitches.length ?? 0;
-        const isEmpty = pitchCount === 0;
+        const outing = selectActiveOuting(getState());
+        if (!outing) return;
+        const isDiscarded = isDiscardedOnEnd(outing);
         const isConfirmed = await requestConfirmation({
             title: 'End session?',
-            message: isEmpty
+            message: isDiscarded
                 ? 'No pitches were recorded, so this session will be discarded.'
-                : `It is saved with ${formatPitchCount(pitchCount)}. Pitches cannot be added or changed afterwards.`,
-            confirmText: isEmpty ? 'Discard' : 'End session',
+                : `It is saved with ${formatPitchCount(outing.pitches.length)}. Pitches cannot be added or changed afterwards.`,
+            confirmText: isDiscarded ? 'Discard' : 'End session',
         });
         if (!isConfirmed) return;
         const isEnded = await dispatch(endSession());
-        if (isEnded && !isEmpty) showTab('summary');
+        // Summary shows the current pitcher, who may be waiting for another pitcher's session to end.
+        const isCurrentPitcher = outing.session.pitcherId === getState().appState.currentPitcherId;
+        if (isEnded && !isDiscarded && isCurrentPitcher) showTab('summary');
     };
 }

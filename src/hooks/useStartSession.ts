@@ -1,5 +1,6 @@
 import { describeRulesSource } from '../domain/armCare/rules';
 import { formatDate } from '../domain/calendar';
+import { isDiscardedOnEnd } from '../domain/outing';
 import type { SessionSetup } from '../domain/session';
 import { useAppStore } from '../state/hooks';
 import { selectPitcher } from '../state/pitchers/pitcherSelectors';
@@ -21,8 +22,7 @@ export function useStartSession(): (pitcherId: string, setup: SessionSetup) => P
         const pitcher = selectActivePitcher(getState());
         if (!outing || !pitcher) return true;
         const { kind, date } = outing.session;
-        const consequence =
-            outing.pitches.length === 0 ? 'It has no pitches, so it will be discarded.' : 'End it to start this one.';
+        const consequence = isDiscardedOnEnd(outing) ? 'It has no pitches, so it will be discarded.' : 'End it to start this one.';
         return requestConfirmation({
             title: 'End the open session?',
             message: `${pitcher.name}’s ${kind} on ${formatDate(date)} is still open. ${consequence}`,

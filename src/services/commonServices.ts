@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { AccessibilityInfo } from 'react-native';
 import { viewShotCapture } from './capture/viewShotCapture';
 import { expoDisplay } from './display/expoDisplay';
 import { expoHaptics } from './haptics/expoHaptics';
@@ -12,6 +13,7 @@ export function createCommonServices() {
         haptics: expoHaptics,
         display: expoDisplay,
         capture: viewShotCapture,
+        announceText: (text: string) => AccessibilityInfo.announceForAccessibility(text),
         createId: randomUUID,
         getCurrentTime: () => new Date(),
     } satisfies Partial<Services>;

@@ -3,7 +3,10 @@ import { test } from './support/driver';
 test('a 25-pitch plan takes one tap a pitch, across an Undo and a relaunch', async ({ app, page }) => {
     async function tapMitt(firstSeq, lastSeq) {
         for (let seq = firstSeq; seq <= lastSeq; seq++) {
-            await page.getByTestId('target-mitt').locator('..').tap();
+            await page
+                .getByRole('button')
+                .filter({ has: page.getByTestId('target-mitt') })
+                .tap();
             await app.expectTexts({ 'total-pitches': String(seq) });
         }
     }

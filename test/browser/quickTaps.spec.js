@@ -18,7 +18,12 @@ async function getCenter(page, testId) {
 async function sendTaps(page, testIds) {
     const centers = {};
     for (const testId of new Set(testIds)) centers[testId] = await getCenter(page, testId);
-    await Promise.all(testIds.map((testId) => page.touchscreen.tap(centers[testId].x, centers[testId].y)));
+    const devTools = await page.context().newCDPSession(page);
+    const touches = testIds.flatMap((testId) => [
+        { type: 'touchStart', touchPoints: [centers[testId]] },
+        { type: 'touchEnd', touchPoints: [] },
+    ]);
+    await Promise.all(touches.map((touch) => devTools.send('Input.dispatchTouchEvent', touch)));
 }
 
 const doubleTap = (page, testId) => sendTaps(page, [testId, testId]);

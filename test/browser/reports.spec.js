@@ -50,3 +50,9 @@ for (const { name, testIds, pageCount } of REPORTS) {
         await expect(reportPage.locator('body')).toContainText(COMMENT);
     });
 }
+
+test('the fullest session page also fits Letter at the 1.25 pixels a point that WebKit prints with', async ({ app, page }) => {
+    const reportPage = await openReport(app, page, OUTINGS.game, REPORTS[0].testIds);
+    await reportPage.setViewportSize({ width: 685, height: 910 });
+    expect((await reportPage.locator('body').boundingBox()).height).toBeLessThan(880);
+});

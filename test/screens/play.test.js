@@ -56,6 +56,22 @@ test('another pitcher’s open session can be resumed', async () => {
     expectTexts({ 'live-pitcher': 'Sam Reed' });
 });
 
+test('ending another pitcher’s session leaves the chosen pitcher ready to start', async () => {
+    const app = await launchChartingApp();
+    await app.dispatch(setCurrentPitcher(await app.addPitcher({ name: 'Lee' })));
+    await renderApp(app, '/play');
+    await pressByIds('end-session', 'confirm', 'start-session', 'save');
+    expectTexts({ 'live-pitcher': 'Lee' });
+});
+
+test('a dialog hides the pad from screen readers', async () => {
+    await renderApp(await launchChartingApp(), '/play');
+    await pressByIds('end-session');
+    expect(screen.queryByRole('button', { name: 'Zone 9, low right, ball' })).toBeNull();
+    await pressByIds('cancel');
+    expect(screen.getByRole('button', { name: 'Zone 9, low right, ball' })).toBeOnTheScreen();
+});
+
 test('End session goes to Summary', async () => {
     await renderApp(await launchChartingApp(), '/play');
     await pressByIds('pad-1', 'pad-9', 'end-session', 'confirm');

@@ -1,10 +1,14 @@
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useModalFocus } from '../../hooks/useModalFocus';
 import { RADIUS, SPACE } from '../../styles/theme';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
 import { Row } from './Row';
+
+const MAX_WIDTH = 366;
 
 interface AppDialogProps {
     title: string;
@@ -17,12 +21,21 @@ interface AppDialogProps {
 
 /** Open for as long as it is mounted. */
 export function AppDialog({ title, onCancel, cancelText = 'Cancel', confirm, children }: AppDialogProps) {
+    const { width, height } = useWindowDimensions();
+    const insets = useSafeAreaInsets();
+    // In points: on iOS Paper splits a dialog's style over two nested views, where percentages would be of the wrong parent.
+    const size = {
+        width: Math.min(MAX_WIDTH, width - 2 * SPACE.md),
+        maxHeight: height - insets.top - insets.bottom - 2 * SPACE.md,
+    };
+
+    useModalFocus();
     // A Paper dialog does not move for the keyboard.
     useEffect(() => Keyboard.dismiss(), []);
 
     return (
         <Portal>
-            <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+            <Dialog visible onDismiss={onCancel} style={[styles.dialog, size]}>
                 <View role="dialog" aria-label={title} style={styles.body}>
                     <AppText variant="title" role="heading" style={styles.content}>
                         {title}
@@ -42,9 +55,6 @@ export function AppDialog({ title, onCancel, cancelText = 'Cancel', confirm, chi
 
 const styles = StyleSheet.create({
     dialog: {
-        width: '92%',
-        maxWidth: 400,
-        maxHeight: '94%',
         alignSelf: 'center',
         marginHorizontal: 0,
         marginVertical: 0,

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE, useColors } from '../../styles/theme';
+import { SPACE } from '../../styles/theme';
 import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
 
 interface FieldProps {
     label: string;
@@ -12,16 +13,11 @@ interface FieldProps {
 
 /** A labelled form control, with its error or hint beneath it. */
 export function Field({ label, hint, error, children }: FieldProps) {
-    const colors = useColors();
     return (
         <View style={styles.field}>
             <AppText variant="label">{label}</AppText>
             {children}
-            {error !== undefined && (
-                <AppText variant="smallLabel" role="alert" color={colors.dangerText}>
-                    {error}
-                </AppText>
-            )}
+            {error !== undefined && <ErrorText text={error} />}
             {hint !== undefined && (
                 <AppText variant="caption" isMuted>
                     {hint}

@@ -9,6 +9,7 @@ import {
     WEEKDAY_NAMES,
     type IsoDate,
 } from '../../domain/calendar';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, RADIUS, SIZE, SPACE, useColors } from '../../styles/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -24,6 +25,7 @@ export function MonthCalendar({ value, onSelect }: MonthCalendarProps) {
     const styles = useStyles();
     const colors = useColors();
     const [month, setMonth] = useState(value);
+    useAnnouncement(formatMonth(month));
 
     function renderDay(date: IsoDate | null, index: number) {
         if (!date) return <View key={index} style={styles.day} />;

@@ -3,6 +3,7 @@ import { StyleSheet, type GestureResponderEvent } from 'react-native';
 import { EMPTY_VALUE } from '../../domain/format';
 import type { Pitch } from '../../domain/pitch';
 import { classifySpeedDigits, MAX_MPH, MIN_MPH } from '../../domain/speed';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { BlockRepeatTapContext } from '../../hooks/useSinglePress';
 import { createThemedStyles, RADIUS, SPACE, useColors } from '../../styles/theme';
 import { AppDialog } from './AppDialog';
@@ -26,6 +27,8 @@ export function SpeedDialog({ pitch, onChange, onClose }: SpeedDialogProps) {
     const blockRepeatTap = useContext(BlockRepeatTapContext);
     const [digits, setDigits] = useState('');
     const isInvalid = digits !== '' && classifySpeedDigits(digits) === 'invalid';
+    const hint = `${isInvalid ? 'Out of range. ' : ''}Enter ${MIN_MPH} to ${MAX_MPH}`;
+    useAnnouncement(hint);
 
     function finishEntry(mph: number | null) {
         onChange(mph);
@@ -54,7 +57,7 @@ export function SpeedDialog({ pitch, onChange, onClose }: SpeedDialogProps) {
         >
             <AppText variant="display" isCentered>{`${digits || EMPTY_VALUE} mph`}</AppText>
             <AppText variant="caption" aria-live="polite" color={isInvalid ? colors.dangerText : colors.mutedText} isCentered>
-                {`${isInvalid ? 'Out of range. ' : ''}Enter ${MIN_MPH} to ${MAX_MPH}`}
+                {hint}
             </AppText>
             <Row wraps style={styles.keys}>
                 {DIGITS.map((digit) => (

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './Row';
@@ -13,6 +14,7 @@ interface StepperProps {
 }
 
 export function Stepper({ label, value, max, onChange, testID }: StepperProps) {
+    useAnnouncement(`${label} ${value}`);
     return (
         <Row>
             <Fill>

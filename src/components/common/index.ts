@@ -9,6 +9,7 @@ export { Columns } from './Columns';
 export { DateField } from './DateField';
 export { Disclosure } from './Disclosure';
 export { EmptyState } from './EmptyState';
+export { ErrorText } from './ErrorText';
 export { Field } from './Field';
 export { Footer } from './Footer';
 export { FormScreen } from './FormScreen';

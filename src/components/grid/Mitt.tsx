@@ -5,7 +5,7 @@ import { SCOREBOARD } from '../../styles/theme';
 
 interface MittProps {
     size: number;
-    style: StyleProp<ViewStyle>;
+    style?: StyleProp<ViewStyle>;
     testID?: string;
 }
 

@@ -55,6 +55,7 @@ function LastPitchText({ session }: LastPitchRowProps) {
     return (
         <AppText
             variant="smallLabel"
+            aria-live="polite"
             color={outcomeName || trailingEvent ? colors.warningText : colors.text}
             fitsBox
             numberOfLines={2}

@@ -24,7 +24,8 @@ export function LiveSession({ pitcher, session }: LiveSessionProps) {
     const isTablet = useIsTablet();
     return (
         <Fill testID="live-session">
-            <LiveSessionEffects /> <Scoreboard pitcher={pitcher} session={session} />
+            <LiveSessionEffects />
+            <Scoreboard pitcher={pitcher} session={session} />
             <View style={[styles.body, isTablet && styles.tabletBody]}>
                 {isTablet && <LiveStatistics />}
                 <View style={styles.controls}>

@@ -57,28 +57,30 @@ export function PadCell({ zone, isChoosingTarget }: PadCellProps) {
             ]}
             testID={`pad-${zone}`}
         >
-            {isTarget && <Mitt size={36} style={styles.untouchable} testID="target-mitt" />}
-            {lastPitch && (
-                <View style={[styles.marker, { backgroundColor: colors[getResult(lastPitch)] }]} testID="last-pitch-marker">
-                    <AppText variant="smallLabel" color={colors.onFill} fitsBox>{`#${lastPitch.seq}`}</AppText>
-                </View>
-            )}
-            {!lastPitch && !isTarget && (
-                <AppText color={flash ? colors.onFill : colors.mutedText} fitsBox style={styles.untouchable}>
-                    {zone}
-                </AppText>
-            )}
+            <View collapsable={false} style={styles.content}>
+                {isTarget && <Mitt size={36} testID="target-mitt" />}
+                {lastPitch && (
+                    <View style={[styles.marker, { backgroundColor: colors[getResult(lastPitch)] }]} testID="last-pitch-marker">
+                        <AppText variant="smallLabel" color={colors.onFill} fitsBox>{`#${lastPitch.seq}`}</AppText>
+                    </View>
+                )}
+                {!lastPitch && !isTarget && (
+                    <AppText color={flash ? colors.onFill : colors.mutedText} fitsBox>
+                        {zone}
+                    </AppText>
+                )}
+            </View>
         </Pressable>
     );
 }
 
-// Children take no touches: if the touched child unmounted between press and release, the press would be lost.
 const useStyles = createThemedStyles((colors) =>
     StyleSheet.create({
         targetChoice: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.warningText },
-        target: { flexDirection: 'row', backgroundColor: colors.warningTint },
+        target: { backgroundColor: colors.warningTint },
         pressed: { backgroundColor: colors.outline },
-        untouchable: { pointerEvents: 'none' },
+        // Takes no touches: if a touched child unmounted between press and release, the press would be lost.
+        content: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'none' },
         marker: {
             minWidth: 40,
             height: 40,
@@ -88,7 +90,6 @@ const useStyles = createThemedStyles((colors) =>
             borderRadius: RADIUS.pill,
             borderWidth: 2,
             borderColor: colors.onFill,
-            pointerEvents: 'none',
         },
     })
 );

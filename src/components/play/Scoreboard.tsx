@@ -35,6 +35,8 @@ export function Scoreboard({ pitcher, session }: ScoreboardProps) {
                         role="heading"
                         color={SCOREBOARD.chalk}
                         fitsBox
+                        // Android scales lineHeight without any cap, which would overflow the row.
+                        allowFontScaling={!isLongName}
                         numberOfLines={isLongName ? 2 : 1}
                         style={isLongName && styles.longName}
                         testID="live-pitcher"

@@ -9,6 +9,7 @@ import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 import { DARK_THEME, LIGHT_THEME } from '../../styles/theme';
 import { ConfirmationProvider } from './ConfirmationProvider';
 import { DeviceSizeProvider } from './DeviceSizeProvider';
+import { ModalFocusProvider } from './ModalFocusProvider';
 import { RepeatTapBlocker } from './RepeatTapBlocker';
 
 interface AppFrameProps {
@@ -36,9 +37,11 @@ export function AppFrame({ appearance = 'system', children }: AppFrameProps) {
             <RepeatTapBlocker>
                 <PaperProvider theme={theme}>
                     <ThemeProvider value={navigationTheme}>
-                        <ConfirmationProvider>
-                            <DeviceSizeProvider>{children}</DeviceSizeProvider>
-                        </ConfirmationProvider>
+                        <ModalFocusProvider>
+                            <ConfirmationProvider>
+                                <DeviceSizeProvider>{children}</DeviceSizeProvider>
+                            </ConfirmationProvider>
+                        </ModalFocusProvider>
                     </ThemeProvider>
                 </PaperProvider>
             </RepeatTapBlocker>

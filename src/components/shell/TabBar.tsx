@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TABS, type Tab } from '../../domain/appState';
 import { createThemedStyles, RADIUS, SPACE, useColors } from '../../styles/theme';
@@ -10,6 +10,9 @@ const TAB_ITEMS: Record<Tab, { title: string; icon: IconName }> = {
     zone: { title: 'Zone', icon: 'view-grid' },
     summary: { title: 'Summary', icon: 'chart-bar' },
 };
+
+// iOS has no trait for the role "tab".
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabBarProps {
     focusedTab: string | undefined;
@@ -30,7 +33,7 @@ export function TabBar({ focusedTab, onSelect }: TabBarProps) {
                 return (
                     <Touchable
                         key={tab}
-                        role="tab"
+                        role={TAB_ROLE}
                         aria-label={title}
                         aria-selected={isFocused}
                         onPress={() => onSelect(tab)}

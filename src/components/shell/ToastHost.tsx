@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 import { runBestEffort } from '../../services/bestEffort';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
@@ -19,9 +20,9 @@ export function ToastHost() {
     const insets = useSafeAreaInsets();
     const { album } = useServices();
 
+    useAnnouncement(toast?.message);
     useEffect(() => {
         if (!toast) return;
-        AccessibilityInfo.announceForAccessibility(toast.message);
         const timer = setTimeout(() => dispatch(toastDismissed()), DURATIONS_MS[toast.tone]);
         return () => clearTimeout(timer);
     }, [toast, dispatch]);
@@ -30,7 +31,7 @@ export function ToastHost() {
     const isError = toast.tone === 'error';
     return (
         <Portal>
-            <View style={[styles.anchor, !toast.action && styles.untouchable, { top: insets.top + SPACE.xs }]}>
+            <View style={[styles.anchor, !toast.action && styles.ignoresTouches, { top: insets.top + SPACE.xs }]}>
                 <Row style={[styles.toast, { backgroundColor: isError ? colors.ball : colors.strike }]}>
                     <AppIcon name={isError ? 'alert-circle' : 'check-circle'} color={colors.onFill} size={20} />
                     <AppText variant="label" role="alert" color={colors.onFill} style={styles.message} testID="toast">
@@ -55,7 +56,7 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
     anchor: { position: 'absolute', left: SPACE.sm, right: SPACE.sm, alignItems: 'center', pointerEvents: 'box-none' },
-    untouchable: { pointerEvents: 'none' },
+    ignoresTouches: { pointerEvents: 'none' },
     toast: {
         width: '100%',
         maxWidth: SIZE.maxColumnWidth,

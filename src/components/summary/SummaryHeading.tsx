@@ -11,7 +11,7 @@ export function SummaryHeading({ review }: ReviewProps) {
         <SessionHeading review={review}>
             <Row style={styles.figures}>
                 {listTotalFigures(pitches).map(({ id, label, value }) => (
-                    <ScoreboardFigure key={id} label={label} value={value} isPercent={typeof value === 'string'} testID={id} />
+                    <ScoreboardFigure key={id} label={label} value={value} isPercent={id === 'summary-strike-pct'} testID={id} />
                 ))}
             </Row>
             {session.officialPitchCount !== null && (

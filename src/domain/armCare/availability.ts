@@ -22,13 +22,14 @@ export function getAvailability(query: ArmCareQuery): Availability | null {
     }
 
     const day = assessPitchingDay(rules, query);
-    const remainingToday = day.dailyLimit - day.dayPitchCount;
+    const { remainingToday, remainingInGame } = day;
     if (day.mustRest || remainingToday <= 0)
         return { status: 'resting', text: `Resting · back ${formatWeekdayDate(day.returnDate)}` };
     if (day.dayPitchCount === 0 && gameId === null) return AVAILABLE;
 
-    const remainingInGame =
-        rules.gameLimit === null || gameId === null ? Infinity : Math.max(0, rules.gameLimit - day.gamePitchCount);
-    const text = joinDetails(`${remainingToday} left today`, remainingInGame < remainingToday && `${remainingInGame} this game`);
+    const text = joinDetails(
+        `${remainingToday} left today`,
+        remainingInGame < remainingToday && `${Math.max(0, remainingInGame)} this game`
+    );
     return { status: 'limited', text };
 }

@@ -15,26 +15,30 @@ export interface LiveWorkload {
     source: string;
 }
 
-function describeNextThreshold(rules: ArmCareRules, { dayPitchCount, consecutiveDays }: PitchingDay, remaining: number): string {
+function describeNextThreshold(
+    rules: ArmCareRules,
+    { dayPitchCount, consecutiveDays }: PitchingDay,
+    remainingCount: number
+): string {
     const getRestDays = (extraPitchCount: number) => rules.getRestDays(dayPitchCount + extraPitchCount, consecutiveDays);
     const restDays = getRestDays(0);
     let freePitchCount = 0;
-    while (freePitchCount < remaining && getRestDays(freePitchCount + 1) === restDays) freePitchCount++;
+    while (freePitchCount < remainingCount && getRestDays(freePitchCount + 1) === restDays) freePitchCount++;
 
-    if (freePitchCount === remaining) return `${remaining} more to the limit`;
+    if (freePitchCount === remainingCount) return `${remainingCount} more to the limit`;
     if (freePitchCount === 0) return `Next pitch raises rest to ${formatQuantity(getRestDays(1), 'day')}`;
     return `${freePitchCount} more keeps rest at ${formatQuantity(restDays, 'day')}`;
 }
 
-function getAdvice(rules: ArmCareRules, day: PitchingDay, remaining: number): string {
+function getAdvice(rules: ArmCareRules, day: PitchingDay, remainingCount: number): string {
     if (day.mustRest) return 'Should be resting';
-    if (remaining < 0) return `${-remaining} over the limit`;
-    return remaining === 0 ? 'Limit reached' : describeNextThreshold(rules, day, remaining);
+    if (remainingCount < 0) return `${-remainingCount} over the limit`;
+    return remainingCount === 0 ? 'Limit reached' : describeNextThreshold(rules, day, remainingCount);
 }
 
-function getStatus(remaining: number): LiveWorkload['status'] {
-    if (remaining <= 0) return 'atLimit';
-    return remaining <= NEAR_LIMIT_PITCH_COUNT ? 'nearLimit' : 'normal';
+function getStatus(remainingCount: number): LiveWorkload['status'] {
+    if (remainingCount <= 0) return 'atLimit';
+    return remainingCount <= NEAR_LIMIT_PITCH_COUNT ? 'nearLimit' : 'normal';
 }
 
 /** Returns null for a pitcher without a level. */
@@ -47,17 +51,16 @@ export function getLiveWorkload(query: ArmCareQuery): LiveWorkload | null {
     }
 
     const day = assessPitchingDay(rules, query);
-    const remainingToday = day.dailyLimit - day.dayPitchCount;
-    const remaining = Math.min(remainingToday, (rules.gameLimit ?? Infinity) - day.gamePitchCount);
-    const isGameLimitNearer = remaining < remainingToday;
+    const remainingCount = Math.min(day.remainingToday, day.remainingInGame);
+    const isGameLimitNearer = day.remainingInGame < day.remainingToday;
     return {
-        status: getStatus(remaining),
+        status: getStatus(remainingCount),
         mustRest: day.mustRest,
-        needsAlert: remaining === NEAR_LIMIT_PITCH_COUNT || remaining <= 0,
+        needsAlert: remainingCount === NEAR_LIMIT_PITCH_COUNT || remainingCount <= 0,
         total: isGameLimitNearer
             ? `${day.gamePitchCount} of ${rules.gameLimit} this game`
             : `${day.dayPitchCount} of ${day.dailyLimit} today`,
-        advice: getAdvice(rules, day, remaining),
+        advice: getAdvice(rules, day, remainingCount),
         source: rules.source.shortName,
     };
 }

@@ -16,6 +16,10 @@ export interface PitchingDay {
     dayPitchCount: number;
     gamePitchCount: number;
     dailyLimit: number;
+    /** Negative once over the limit. */
+    remainingToday: number;
+    /** Infinity outside a game, and where the rules have no game limit. */
+    remainingInGame: number;
     consecutiveDays: number;
     /** Earlier days still require rest, or the day's only allowed game is over. */
     mustRest: boolean;
@@ -48,10 +52,15 @@ export function assessPitchingDay(rules: ArmCareRules, { loads: allLoads, date, 
     const owesRest = loads.some((load) => load.date < date && getRestedDate(load) > date);
     const hasUsedOnlyGame = rules.gameLimit === null && loads.some((load) => load.date === date && isOtherGame(load));
     const consecutiveDays = countConsecutiveDays(loads, date);
+    const dayPitchCount = countPitchesOn(loads, date);
+    const gamePitchCount = gameId === null ? 0 : sumLoads(loads, (load) => load.gameId === gameId);
+    const dailyLimit = rules.getDailyLimit(consecutiveDays);
     return {
-        dayPitchCount: countPitchesOn(loads, date),
-        gamePitchCount: gameId === null ? 0 : sumLoads(loads, (load) => load.gameId === gameId),
-        dailyLimit: rules.getDailyLimit(consecutiveDays),
+        dayPitchCount,
+        gamePitchCount,
+        dailyLimit,
+        remainingToday: dailyLimit - dayPitchCount,
+        remainingInGame: gameId === null || rules.gameLimit === null ? Infinity : rules.gameLimit - gamePitchCount,
         consecutiveDays,
         mustRest: owesRest || hasUsedOnlyGame,
         returnDate: loads.map(getRestedDate).reduce((latest, other) => (other > latest ? other : latest), addDays(date, 1)),

@@ -3,12 +3,12 @@ import type { ViewCapture } from './viewCapture';
 
 export const viewShotCapture: ViewCapture = {
     async captureImage(viewRef, consumeImage) {
-        const location = await captureRef(viewRef, { format: 'png', result: 'tmpfile' });
+        const pathOrUri = await captureRef(viewRef, { format: 'png', result: 'tmpfile' });
         try {
             // iOS returns a bare path, and releases only that exact string.
-            await consumeImage(location.startsWith('/') ? `file://${location}` : location);
+            await consumeImage(pathOrUri.startsWith('/') ? `file://${pathOrUri}` : pathOrUri);
         } finally {
-            releaseCapture(location);
+            releaseCapture(pathOrUri);
         }
     },
 };

@@ -6,7 +6,7 @@ import { computeHeatMap, type HeatCell } from '../../domain/statistics/heatMap';
 import type { TrendPoint } from '../../domain/statistics/progress';
 import { ZONE_CELLS, ZONES } from '../../domain/zones';
 import { LIGHT_COLORS } from '../../styles/palette';
-import { markup, type Markup } from './markup';
+import { buildMarkup, type Markup } from './markup';
 
 const CELL_SIDE = 50;
 const CHART = { width: 700, baselineY: 100, maxBarHeight: 84 };
@@ -14,16 +14,16 @@ const CHART = { width: 700, baselineY: 100, maxBarHeight: 84 };
 function drawHeatCell({ zone, count, percent, level }: HeatCell, showsPercent: boolean): Markup {
     const { row, column } = ZONE_CELLS[zone];
     const shade = LIGHT_COLORS.heat[level];
-    return markup`<g transform="translate(${column * CELL_SIDE} ${row * CELL_SIDE})" fill="${shade?.text}" text-anchor="middle">
+    return buildMarkup`<g transform="translate(${column * CELL_SIDE} ${row * CELL_SIDE})" fill="${shade?.text}" text-anchor="middle">
         <rect width="${CELL_SIDE}" height="${CELL_SIDE}" fill="${shade?.fill}" stroke="${LIGHT_COLORS.zoneLine}"/>
         <text x="25" y="${showsPercent ? 25 : 31}" font-size="17" font-weight="bold">${count}</text>
-        ${showsPercent && markup`<text x="25" y="39" font-size="10.5">${percent}</text>`}
+        ${showsPercent && buildMarkup`<text x="25" y="39" font-size="10.5">${percent}</text>`}
     </g>`;
 }
 
 export function drawHeatGrid(pitches: readonly Pitch[], size: 'large' | 'small'): Markup {
     const { getCell } = computeHeatMap(pitches);
-    return markup`<svg viewBox="-1 -1 202 216" width="${size === 'large' ? 190 : 112}">
+    return buildMarkup`<svg viewBox="-1 -1 202 216" width="${size === 'large' ? 170 : 106}">
         ${ZONES.map((zone) => drawHeatCell(getCell(zone), size === 'large'))}
         <g fill="none" stroke="${LIGHT_COLORS.zoneFrame}">
             <rect x="50" y="50" width="100" height="100" stroke="${LIGHT_COLORS.surface}" stroke-width="6"/>
@@ -44,14 +44,14 @@ function drawBarChart(columns: ChartColumn[], barWidth: number): Markup {
         const shapes = bars.map(({ fraction, text, isGame }, barIndex) => {
             const x = (barIndex - bars.length / 2) * (barWidth + 2) + 1;
             const height = fraction * CHART.maxBarHeight;
-            return markup`<rect x="${x}" y="${-height}" width="${barWidth}" height="${height}"
+            return buildMarkup`<rect x="${x}" y="${-height}" width="${barWidth}" height="${height}"
                     fill="${isGame ? LIGHT_COLORS.primary : 'none'}" stroke="${LIGHT_COLORS.primary}"/>
                 <text x="${x + barWidth / 2}" y="${-height - 4}" font-weight="bold">${text}</text>`;
         });
         const centerX = ((columnIndex + 0.5) * CHART.width) / columns.length;
-        return markup`<g transform="translate(${centerX} ${CHART.baselineY})">${shapes}<text y="14">${label}</text></g>`;
+        return buildMarkup`<g transform="translate(${centerX} ${CHART.baselineY})">${shapes}<text y="14">${label}</text></g>`;
     });
-    return markup`<svg viewBox="0 0 ${CHART.width} 122" font-size="11" text-anchor="middle">
+    return buildMarkup`<svg viewBox="0 0 ${CHART.width} 122" font-size="11" text-anchor="middle">
         <path d="M0 ${CHART.baselineY}H${CHART.width}" stroke="${LIGHT_COLORS.zoneLine}"/>${groups}
     </svg>`;
 }

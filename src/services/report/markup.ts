@@ -1,6 +1,6 @@
 const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
 
-/** HTML that is safe to embed. Only the `markup` tag makes it. */
+/** HTML that is safe to embed. Only the `buildMarkup` tag makes it. */
 export interface Markup {
     html: string;
 }
@@ -15,6 +15,6 @@ function renderContent(content: Content): string {
 }
 
 /** A template tag that escapes every interpolated string. */
-export function markup(literals: TemplateStringsArray, ...contents: Content[]): Markup {
+export function buildMarkup(literals: TemplateStringsArray, ...contents: Content[]): Markup {
     return { html: literals.map((literal, index) => literal + renderContent(contents[index])).join('') };
 }

@@ -11,17 +11,17 @@ import { buildSpeedTable } from '../../domain/statistics/speeds';
 import { buildTypeTable, groupByType, listTotalFigures } from '../../domain/statistics/totals';
 import { drawHeatGrid } from './drawings';
 import { renderFigures, renderNote, renderPitchName, renderSection, renderSplits, renderTypeTable } from './elements';
-import { markup, type Content, type Markup } from './markup';
+import { buildMarkup, type Content, type Markup } from './markup';
 import { renderDocument, renderPage } from './page';
 
 function renderLocations(outing: Outing): Markup {
     const speedTable = buildSpeedTable(outing);
-    const overallGrid = markup`<figure>${drawHeatGrid(outing.pitches, 'large')}<p class="muted">Catcher’s view. Darker is more.</p></figure>`;
+    const overallGrid = buildMarkup`<figure>${drawHeatGrid(outing.pitches, 'large')}<p class="muted">Catcher’s view. Darker is more.</p></figure>`;
     const typeGrids = groupByType(outing).map(
         ({ type, label, pitches }) =>
-            markup`<figure>${drawHeatGrid(pitches, 'small')}<p>${renderPitchName(type, label)}</p></figure>`
+            buildMarkup`<figure>${drawHeatGrid(pitches, 'small')}<p>${renderPitchName(type, label)}</p></figure>`
     );
-    return markup`
+    return buildMarkup`
         <div class="columns">
             ${renderSection('All pitches', overallGrid)}
             <div class="wide">
@@ -34,7 +34,7 @@ function renderLocations(outing: Outing): Markup {
 
 function renderAccuracy({ pitcher, outing: { session, pitches } }: OutingReview): Markup {
     const figures = [...listAccuracyFigures(pitches, hasTargets(session)), computeConsistency(pitches)];
-    return markup`<div class="columns">
+    return buildMarkup`<div class="columns">
         ${renderSection('Accuracy, and consistency out of 100', renderFigures(figures))}
         ${renderSection('Where the balls missed', renderFigures(listMissFigures(pitches, pitcher.throws)))}
     </div>`;
@@ -52,7 +52,7 @@ function renderGame(outing: Outing): Content {
 
 function renderFindings(review: OutingReview): Markup {
     const { findings, emptyText } = computeFindings(review);
-    const paragraphs = findings.map(({ headline, evidence }) => markup`<p><b>${headline}.</b> ${evidence}</p>`);
+    const paragraphs = findings.map(({ headline, evidence }) => buildMarkup`<p><b>${headline}.</b> ${evidence}</p>`);
     return renderSection('What stands out', findings.length > 0 ? paragraphs : emptyText);
 }
 
@@ -67,7 +67,7 @@ export function renderSessionPage(review: OutingReview): Markup {
     );
     return renderPage(pitcher.name, subtitle, [
         renderNote(session.comment),
-        markup`<section class="totals">${renderFigures(listTotalFigures(pitches))}</section>`,
+        buildMarkup`<section class="totals">${renderFigures(listTotalFigures(pitches))}</section>`,
         renderLocations(outing),
         renderAccuracy(review),
         renderGame(outing),

@@ -38,7 +38,8 @@ export function createExpoShareSheet(): ShareSheet {
             shareFile(fileName, 'application/pdf', async (file) => {
                 // Only iOS reads `margins`. Android takes the same value from the report's @page rule.
                 const margins = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN };
-                const { uri } = await printToFileAsync({ html, margins, ...PAGE_SIZES[paperSize] });
+                // Without textZoom, Android's web view follows the system font size and the page overflows.
+                const { uri } = await printToFileAsync({ html, margins, textZoom: 100, ...PAGE_SIZES[paperSize] });
                 await new File(uri).move(file, { overwrite: true });
             }),
     };

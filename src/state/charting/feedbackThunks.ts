@@ -4,7 +4,7 @@ import { selectActiveSession } from '../sessions/sessionSelectors';
 import type { AppThunk } from '../store';
 import { flashStarted } from './chartingSlice';
 
-/** Signals the result of a stored pitch to the eye, the ear, the hand and the screen reader. */
+/** Signals the result of a stored pitch with a flash, a sound, a haptic and a screen reader announcement. */
 export function signalResult(pitch: Pitch, { warnsOfLimit = false } = {}): AppThunk {
     return (dispatch, getState, { sound, haptics, announceText }) => {
         const { isSoundOn, isHapticsOn } = getState().settings;

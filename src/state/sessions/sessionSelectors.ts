@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Outing } from '../../domain/outing';
+import { isDiscardedOnEnd, type Outing } from '../../domain/outing';
 import { MAX_SESSIONS_PER_PITCHER } from '../../domain/session';
 import { selectPitcher } from '../pitchers/pitcherSelectors';
 import type { RootState } from '../store';
@@ -31,10 +31,10 @@ export const selectActiveSession = (state: RootState) => selectActiveOuting(stat
 
 export const selectActivePitcher = (state: RootState) => selectPitcher(state, selectActiveSession(state)?.pitcherId);
 
+export const selectIsDiscardedOnEnd = (state: RootState) => selectOutings(state).some(isDiscardedOnEnd);
+
 /** The session that a new one for this pitcher removes. An empty active session is discarded first, so it is not counted. */
 export function selectOutingOverLimit(state: RootState, pitcherId: string) {
-    const keptOutings = selectPitcherOutings(state, pitcherId).filter(
-        ({ session, pitches }) => session.status === 'complete' || pitches.length > 0
-    );
+    const keptOutings = selectPitcherOutings(state, pitcherId).filter((outing) => !isDiscardedOnEnd(outing));
     return keptOutings[MAX_SESSIONS_PER_PITCHER - 1];
 }

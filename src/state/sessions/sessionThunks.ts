@@ -1,7 +1,7 @@
 import type { Tables } from '../../db/database';
 import { getGameLoad } from '../../domain/armCare/workload';
 import type { IsoDateTime } from '../../domain/calendar';
-import type { Outing } from '../../domain/outing';
+import { isDiscardedOnEnd, type Outing } from '../../domain/outing';
 import { createSession, type Session, type SessionSetup } from '../../domain/session';
 import { getRememberedOptions } from '../../domain/settings';
 import { selectSituation } from '../charting/chartingSelectors';
@@ -11,10 +11,11 @@ import { commitMetadata, queueWrite, type WriteThunk } from '../writes';
 import { activeSessionChanged } from './sessionActions';
 import { selectActiveOuting, selectActiveSession, selectOuting, selectOutingOverLimit } from './sessionSelectors';
 
-async function closeOuting(tables: Tables, { session, pitches }: Outing, endedAt: IsoDateTime): Promise<void> {
-    if (pitches.length === 0) await tables.sessions.remove(session.id);
+async function closeOuting(tables: Tables, outing: Outing, endedAt: IsoDateTime): Promise<void> {
+    const { session } = outing;
+    if (isDiscardedOnEnd(outing)) await tables.sessions.remove(session.id);
     else await tables.sessions.update(session.id, { status: 'complete', endedAt });
-    await tables.appState.update({ activeSessionId: null, currentPitcherId: session.pitcherId });
+    await tables.appState.update({ activeSessionId: null });
 }
 
 /** Keeps a game's date and pitch count, so that rest days stay right without the session. */

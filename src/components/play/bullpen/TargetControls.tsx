@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { selectPlanProgress } from '../../../state/charting/chartingSelectors';
 import { targetModeSet } from '../../../state/charting/chartingSlice';
 import { setTarget } from '../../../state/charting/chartingThunks';
@@ -6,6 +7,8 @@ import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { RADIUS, SCOREBOARD, SIZE, SPACE } from '../../../styles/theme';
 import { AppText, Row } from '../../common';
 import { PanelButton } from '../PanelButton';
+
+const TARGET_PROMPT = 'Tap a cell for the target.\nNo pitch is recorded.';
 
 export function TargetButton() {
     const dispatch = useAppDispatch();
@@ -22,12 +25,13 @@ export function TargetButton() {
 }
 
 export function TargetModeRow() {
+    useAnnouncement(TARGET_PROMPT);
     const dispatch = useAppDispatch();
     return (
         <Row>
             <View style={styles.prompt}>
                 <AppText variant="smallLabel" role="alert" color={SCOREBOARD.navy} fitsBox numberOfLines={2} isCentered>
-                    {'Tap a cell for the target.\nNo pitch is recorded.'}
+                    {TARGET_PROMPT}
                 </AppText>
             </View>
             <PanelButton

@@ -3,14 +3,13 @@ import { View } from 'react-native';
 import { describeRulesSource } from '../../../domain/armCare/rules';
 import type { Session } from '../../../domain/session';
 import { useSessionLimitConfirmation } from '../../../hooks/useSessionLimitConfirmation';
-import { selectLastPitch } from '../../../state/charting/chartingSelectors';
 import { useAppDispatch, useAppSelector, useInitialSelector } from '../../../state/hooks';
 import { selectPitchers } from '../../../state/pitchers/pitcherSelectors';
+import { selectIsDiscardedOnEnd } from '../../../state/sessions/sessionSelectors';
 import { changePitcher } from '../../../state/sessions/sessionThunks';
 import { selectAvailability } from '../../../state/workload/workloadSelectors';
-import { useColors } from '../../../styles/theme';
 import { AvailabilityChip } from '../../armCare';
-import { AppDialog, AppText, OptionRow } from '../../common';
+import { AppDialog, AppText, ErrorText, OptionRow } from '../../common';
 
 interface ChangePitcherDialogProps {
     session: Session;
@@ -18,10 +17,9 @@ interface ChangePitcherDialogProps {
 }
 
 export function ChangePitcherDialog({ session, onClose }: ChangePitcherDialogProps) {
-    const colors = useColors();
     const dispatch = useAppDispatch();
     const confirmSessionLimit = useSessionLimitConfirmation();
-    const hasPitches = useAppSelector((state) => selectLastPitch(state) !== undefined);
+    const isDiscarded = useAppSelector(selectIsDiscardedOnEnd);
     const options = useInitialSelector((state) =>
         selectPitchers(state)
             .filter(({ id }) => id !== session.pitcherId)
@@ -54,15 +52,11 @@ export function ChangePitcherDialog({ session, onClose }: ChangePitcherDialogPro
                     </OptionRow>
                 ))}
             </View>
-            {isResting && (
-                <AppText variant="caption" role="alert" color={colors.dangerText}>
-                    {`${choice.pitcher.name} should be resting. ${describeRulesSource(choice.pitcher)}`}
-                </AppText>
-            )}
+            {isResting && <ErrorText text={`${choice.pitcher.name} should be resting. ${describeRulesSource(choice.pitcher)}`} />}
             <AppText variant="caption" isMuted>
-                {hasPitches
-                    ? 'This session ends, and the game goes on with the reliever.'
-                    : 'This session has no pitches, so it will be discarded.'}
+                {isDiscarded
+                    ? 'This session has no pitches, so it will be discarded.'
+                    : 'This session ends, and the game goes on with the reliever.'}
             </AppText>
         </AppDialog>
     );

@@ -3,6 +3,8 @@ import { STARTER_PLANS } from '../../../domain/plans/starterPlans';
 const PITCH_LABELS_COLUMN = `pitchLabels TEXT NOT NULL
     DEFAULT '{"FB":"FB","CB":"CB","SL":"SL","CH":"CH"}' CHECK (json_valid(pitchLabels))`;
 
+const STARTER_PLANS_JSON = JSON.stringify(STARTER_PLANS).replaceAll("'", "''");
+
 export const COMMAND = [
     `ALTER TABLE pitchers ADD COLUMN ${PITCH_LABELS_COLUMN}`,
     `ALTER TABLE sessions ADD COLUMN ${PITCH_LABELS_COLUMN}`,
@@ -22,5 +24,5 @@ export const COMMAND = [
         steps TEXT NOT NULL CHECK (json_array_length(steps) >= 1)
     ) STRICT`,
     `INSERT INTO plans (id, name, steps)
-        SELECT value ->> 'id', value ->> 'name', value ->> 'steps' FROM json_each('${JSON.stringify(STARTER_PLANS)}')`,
+        SELECT value ->> 'id', value ->> 'name', value ->> 'steps' FROM json_each('${STARTER_PLANS_JSON}')`,
 ];
