@@ -1,3 +1,4 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
 import * as z from 'zod/mini';
 import { HANDS, LEVELS, SPORTS } from './pitcher';
 import { PITCH_LABELS, PITCH_TYPES } from './pitchTypes';
@@ -10,12 +11,18 @@ const MAX_NOTE_LENGTH = 200;
 /** NUL and unpaired surrogates, which SQLite's UTF-8 text cannot hold. */
 const UNSTORABLE_CHARACTER = /[\0\p{Cs}]/u;
 
-/** `maxLength` counts code points after composition, so an accented letter or an emoji counts once. */
+/** The schema's bound on stored length. The longest emoji has 15 UTF-16 units. */
+const MAX_UNITS_PER_GRAPHEME = 15;
+
+/** `maxLength` counts graphemes, so an accented letter, a flag or a joined emoji counts once. */
 function createTextSchema(maxLength: number) {
     return z.string().check(
         z.trim(),
         z.normalize('NFC'),
-        z.refine((text) => [...text].length <= maxLength, `Use ${maxLength} characters or fewer`),
+        z.refine(
+            (text) => text.length <= maxLength * MAX_UNITS_PER_GRAPHEME && countGraphemes(text) <= maxLength,
+            `Use ${maxLength} characters or fewer`
+        ),
         z.refine((text) => !UNSTORABLE_CHARACTER.test(text), 'Contains a character that cannot be saved')
     );
 }

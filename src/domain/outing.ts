@@ -1,4 +1,6 @@
 import { toIsoDate } from './calendar';
+import { sumBy } from './collections';
+import { formatPitchCount, joinDetails } from './format';
 import type { Pitch } from './pitch';
 import type { Pitcher } from './pitcher';
 import type { Session } from './session';
@@ -17,6 +19,16 @@ export interface OutingReview {
     outing: Outing;
     /** Newest first; includes `outing`. */
     history: readonly Outing[];
+}
+
+/** The counts that differ from the charted one: the scorer's, and the whole game's for a pitcher who left it and came back. */
+export function describeOtherCounts({ outing, history }: OutingReview): string {
+    const { gameId, officialPitchCount } = outing.session;
+    const gameOutings = history.filter(({ session }) => gameId !== null && session.gameId === gameId);
+    return joinDetails(
+        officialPitchCount !== null && `Official count: ${formatPitchCount(officialPitchCount)}`,
+        gameOutings.length > 1 && `${sumBy(gameOutings, ({ pitches }) => pitches.length)} charted in this game`
+    );
 }
 
 export function isDiscardedOnEnd({ session, pitches }: Outing): boolean {

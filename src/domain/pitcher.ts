@@ -1,3 +1,4 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import type { IsoDateTime } from './calendar';
 import { joinDetails } from './format';
 import type { PitchLabels } from './pitchTypes';
@@ -41,6 +42,6 @@ export function describePitcher({ throws, sport, level }: Pitcher): string {
 /** Returns the first letters of the first and last words, or the first character of a name without letters. */
 export function getInitials(name: string): string {
     const letters = name.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);
-    const [first = [...name][0], ...rest] = letters;
+    const [first = [...splitGraphemes(name)][0], ...rest] = letters;
     return [first, rest.at(-1)].join('').toUpperCase();
 }

@@ -8,6 +8,8 @@ export interface ConfirmationRequest {
     confirmText?: string;
     cancelText?: string;
     isDestructive?: boolean;
+    /** For a question that appears unasked, which a tap meant for the screen beneath must not answer. */
+    ignoresOutsideTap?: boolean;
     /** An action that leaves the question open. */
     sideAction?: { text: string; onPress: () => unknown; testID: string };
 }

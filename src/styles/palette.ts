@@ -21,7 +21,7 @@ export const SCOREBOARD = {
     amber: '#F5A623',
     chalk: '#F0EDE6',
     dimChalk: '#C8C3BA',
-    red: '#FF9A92',
+    red: '#991b1b',
 };
 
 export const PITCH_COLORS: Record<PitchType, string> = { FB: '#ef4444', CB: '#8b5cf6', SL: '#3b82f6', CH: '#22c55e' };

@@ -115,5 +115,5 @@ test.each([
     [87, 'atLimit', '2 over the limit'],
 ])('at %i of 85 Play Ball is %s and says "%s"', (pitchCount, status, advice) => {
     const workload = getLiveWorkload(buildQuery({ games: [[MONDAY, pitchCount]], isInGame: true }));
-    expect(workload).toMatchObject({ status, advice, total: `${pitchCount} of 85 today` });
+    expect(workload).toMatchObject({ status, advice, total: `${pitchCount} of 85` });
 });

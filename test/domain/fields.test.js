@@ -10,7 +10,7 @@ test.each(['', '   ', '\u00a0'])('the blank name %j is refused', (name) => {
     expect(getError(nameSchema, name)).toBe('Enter a name');
 });
 
-test.each(['a', '😀', 'e\u0301', '投'])('the name limit counts %s as one character', (character) => {
+test.each(['a', '😀', '🇲🇽', '👨‍👩‍👧‍👦', 'e\u0301', '投'])('the name limit counts %s as one character', (character) => {
     expect(getError(nameSchema, character.repeat(30))).toBeUndefined();
     expect(getError(nameSchema, character.repeat(31))).toBe('Use 30 characters or fewer');
 });

@@ -39,6 +39,11 @@ describe.each([
     });
 });
 
-test.each(['chalk', 'dimChalk', 'amber', 'red'])('scoreboard %s has a contrast of 7', (name) => {
-    expect(getContrast(SCOREBOARD[name], SCOREBOARD.navy)).toBeGreaterThanOrEqual(7);
+test.each([
+    ['chalk', 'navy'],
+    ['dimChalk', 'panel'],
+    ['amber', 'navy'],
+    ['chalk', 'red'],
+])('scoreboard %s on %s has a contrast of 7', (text, fill) => {
+    expect(getContrast(SCOREBOARD[text], SCOREBOARD[fill])).toBeGreaterThanOrEqual(7);
 });

@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { expectTexts, pressByIds, pressElement, renderApp, typeText } from '../support/renderApp';
+import { advanceTime, expectTexts, pressByIds, pressElement, renderApp, typeText } from '../support/renderApp';
 import { launchChartingApp, launchTestApp } from '../support/testApp';
 
 async function renderWithPitcher() {
@@ -21,18 +21,11 @@ test('a relabelled button names the pitch on every tab', async () => {
 
 test('speeds entered on the digit pad reach Summary', async () => {
     await renderApp(await launchChartingApp({ recordsSpeed: true }), '/play');
-    await pressByIds(
-        'pad-1',
-        'enter-speed',
-        'digit-9',
-        'digit-8',
-        'pad-1',
-        'enter-speed',
-        'digit-1',
-        'digit-0',
-        'digit-1',
-        'tab-summary'
-    );
+    await pressByIds('pad-1', 'enter-speed', 'digit-9', 'digit-8', 'digit-5');
+    await advanceTime(700);
+    await pressByIds('pad-1', 'enter-speed', 'digit-1', 'digit-0', 'digit-1');
+    await advanceTime(700);
+    await pressByIds('tab-summary');
     expect(screen.getByLabelText('Fastball, Timed 2, Avg mph 99.5, Top mph 101')).toBeOnTheScreen();
 });
 

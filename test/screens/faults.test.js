@@ -50,7 +50,7 @@ test('a session that crosses midnight keeps its date', async () => {
     app.services.setCurrentTime(new Date(2027, 0, 12, 0, 1));
     await advanceTime(60_000);
     await pressByIds('pad-1');
-    expectTexts({ 'live-session-details': 'Game · Jan 11, 2027', 'workload-total': /^2 of 85/ });
+    expectTexts({ 'live-session-details': 'Game · Jan 11, 2027', 'workload-total': '2 of 85 on Jan 11' });
 });
 
 describe('a database from a newer version', () => {

@@ -56,3 +56,10 @@ test('a stored session can be deleted', async () => {
     await pressByIds('edit-session', 'delete-session', 'confirm');
     expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
 });
+
+test('a session cannot be dated in the future', async () => {
+    await renderApp(await launchChartingApp());
+    await pressByIds('edit-session', 'date-field');
+    expect(screen.getByTestId('day-11')).toBeEnabled();
+    expect(screen.getByTestId('day-12')).toBeDisabled();
+});

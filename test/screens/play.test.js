@@ -116,6 +116,11 @@ describe('a session last used on Monday at 18:00', () => {
         expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
     });
 
+    test('is not continued by a tap outside the question', async () => {
+        await renderAt(new Date(2027, 0, 12, 9));
+        expect(screen.getByTestId('modal-backdrop', { includeHiddenElements: true })).toBeDisabled();
+    });
+
     test('can make way for today’s session', async () => {
         await renderAt(new Date(2027, 0, 12, 9));
         await pressByIds('confirm', 'kind-bullpen', 'save', 'confirm');

@@ -76,3 +76,8 @@ test('a new pitch returns the review to the active session', async () => {
     await app.recordPitches([1]);
     expect(selectShownReview(app.getState()).outing.session.id).toBe(activeSessionId);
 });
+
+test('a backdated session is the one shown once it ends', async () => {
+    await chartSessionsOn([9, 2]);
+    expect(selectShownReview(app.getState()).outing.session.date).toBe('2027-01-02');
+});

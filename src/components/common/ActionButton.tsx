@@ -1,4 +1,4 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useSinglePress } from '../../hooks/useSinglePress';
 import { RADIUS, SIZE, SPACE, useColors } from '../../styles/theme';
@@ -7,6 +7,8 @@ import { AppText } from './AppText';
 
 export interface ActionButtonProps {
     text: string;
+    /** A second, smaller line. */
+    caption?: string;
     onPress: () => unknown;
     /** `main` is the tall filled button of a screen's main action. */
     mode?: 'main' | 'filled' | 'outlined' | 'text';
@@ -18,7 +20,17 @@ export interface ActionButtonProps {
 }
 
 /** Built on Paper's ripple instead of its Button, which truncates its text to one line at large text sizes. */
-export function ActionButton({ text, onPress, mode = 'main', icon, isDestructive, isDisabled, style, testID }: ActionButtonProps) {
+export function ActionButton({
+    text,
+    caption,
+    onPress,
+    mode = 'main',
+    icon,
+    isDestructive,
+    isDisabled,
+    style,
+    testID,
+}: ActionButtonProps) {
     const colors = useColors();
     const handlePress = useSinglePress(onPress);
     const accent = isDestructive ? colors.dangerText : colors.primary;
@@ -37,9 +49,16 @@ export function ActionButton({ text, onPress, mode = 'main', icon, isDestructive
         >
             <>
                 {icon && <AppIcon name={icon} color={buttonColors.text} size={20} />}
-                <AppText variant="label" color={buttonColors.text} isCentered style={styles.label}>
-                    {text}
-                </AppText>
+                <View style={styles.label}>
+                    <AppText variant="label" color={buttonColors.text} isCentered>
+                        {text}
+                    </AppText>
+                    {caption !== undefined && (
+                        <AppText variant="caption" color={buttonColors.text} isCentered>
+                            {caption}
+                        </AppText>
+                    )}
+                </View>
             </>
         </TouchableRipple>
     );

@@ -15,12 +15,13 @@ interface AppDialogProps {
     /** Also called for a tap outside the dialog and for Android's back button. */
     onCancel: () => void;
     cancelText?: string;
+    ignoresOutsideTap?: boolean;
     confirm?: ActionButtonProps;
     children: ReactNode;
 }
 
 /** Open for as long as it is mounted. */
-export function AppDialog({ title, onCancel, cancelText = 'Cancel', confirm, children }: AppDialogProps) {
+export function AppDialog({ title, onCancel, cancelText = 'Cancel', ignoresOutsideTap, confirm, children }: AppDialogProps) {
     const { width, height } = useWindowDimensions();
     const insets = useSafeAreaInsets();
     // In points: on iOS Paper splits a dialog's style over two nested views, where percentages would be of the wrong parent.
@@ -35,7 +36,13 @@ export function AppDialog({ title, onCancel, cancelText = 'Cancel', confirm, chi
 
     return (
         <Portal>
-            <Dialog visible onDismiss={onCancel} style={[styles.dialog, size]}>
+            <Dialog
+                visible
+                dismissable={!ignoresOutsideTap}
+                dismissableBackButton
+                onDismiss={onCancel}
+                style={[styles.dialog, size]}
+            >
                 <View role="dialog" aria-label={title} style={styles.body}>
                     <AppText variant="title" role="heading" style={styles.content}>
                         {title}

@@ -4,6 +4,9 @@ import { AppText } from './AppText';
 import { Field } from './Field';
 import { Touchable } from './Touchable';
 
+/** About how many characters of equal pills fit across a small phone at the normal size. */
+const MAX_ROW_CHARACTERS = 30;
+
 export interface Choice<Value> {
     value: Value;
     text: string;
@@ -24,6 +27,7 @@ interface ChoiceGroupProps<Value> {
 export function ChoiceGroup<Value>({ label, choices, value, onChange, hint, hidesLabel, fillsRow }: ChoiceGroupProps<Value>) {
     const styles = useStyles();
     const colors = useColors();
+    const isCrowded = fillsRow && choices.some(({ text }) => text.length * choices.length > MAX_ROW_CHARACTERS);
     const group = (
         <View role="radiogroup" aria-label={label} style={[styles.group, !fillsRow && styles.wrap]}>
             {choices.map((choice) => {
@@ -38,7 +42,11 @@ export function ChoiceGroup<Value>({ label, choices, value, onChange, hint, hide
                         style={[styles.pill, fillsRow && styles.equalPill, isSelected && styles.selectedPill]}
                         testID={choice.testID}
                     >
-                        <AppText variant="label" color={isSelected ? colors.onPrimary : colors.primary} fitsBox={fillsRow}>
+                        <AppText
+                            variant={isCrowded ? 'smallLabel' : 'label'}
+                            color={isSelected ? colors.onPrimary : colors.primary}
+                            fitsBox={fillsRow}
+                        >
                             {choice.text}
                         </AppText>
                     </Touchable>

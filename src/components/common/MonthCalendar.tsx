@@ -10,6 +10,7 @@ import {
     type IsoDate,
 } from '../../domain/calendar';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useToday } from '../../hooks/useToday';
 import { createThemedStyles, RADIUS, SIZE, SPACE, useColors } from '../../styles/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -24,6 +25,7 @@ interface MonthCalendarProps {
 export function MonthCalendar({ value, onSelect }: MonthCalendarProps) {
     const styles = useStyles();
     const colors = useColors();
+    const today = useToday();
     const [month, setMonth] = useState(value);
     useAnnouncement(formatMonth(month));
 
@@ -34,6 +36,8 @@ export function MonthCalendar({ value, onSelect }: MonthCalendarProps) {
             <Touchable
                 key={date}
                 role="radio"
+                // Pitches dated in the future would not count toward rest.
+                disabled={date > today}
                 aria-checked={isSelected}
                 aria-label={formatDate(date)}
                 onPress={() => onSelect(date)}

@@ -1,10 +1,9 @@
-import { useContext, useState } from 'react';
-import { StyleSheet, type GestureResponderEvent } from 'react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { EMPTY_VALUE } from '../../domain/format';
 import type { Pitch } from '../../domain/pitch';
 import { classifySpeedDigits, MAX_MPH, MIN_MPH } from '../../domain/speed';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { BlockRepeatTapContext } from '../../hooks/useSinglePress';
 import { createThemedStyles, RADIUS, SPACE, useColors } from '../../styles/theme';
 import { AppDialog } from './AppDialog';
 import { AppText } from './AppText';
@@ -13,6 +12,8 @@ import { Row } from './Row';
 import { Touchable } from './Touchable';
 
 const DIGITS = [...'1234567890'];
+/** Long enough to absorb a radar gun's decimal digit, which would otherwise land on the pad as a pitch. */
+const CLOSE_DELAY_MS = 700;
 
 interface SpeedDialogProps {
     pitch: Pick<Pitch, 'seq' | 'mph'>;
@@ -20,28 +21,33 @@ interface SpeedDialogProps {
     onClose: () => void;
 }
 
-/** A digit pad that closes as soon as the digits make a speed. */
+/** A digit pad that closes by itself once the digits make a speed. */
 export function SpeedDialog({ pitch, onChange, onClose }: SpeedDialogProps) {
     const styles = useStyles();
     const colors = useColors();
-    const blockRepeatTap = useContext(BlockRepeatTapContext);
     const [digits, setDigits] = useState('');
     const isInvalid = digits !== '' && classifySpeedDigits(digits) === 'invalid';
-    const hint = `${isInvalid ? 'Out of range. ' : ''}Enter ${MIN_MPH} to ${MAX_MPH}`;
+    const isComplete = classifySpeedDigits(digits) === 'complete';
+    const hint = isComplete ? 'Got it' : `${isInvalid ? 'Out of range. ' : ''}Enter ${MIN_MPH} to ${MAX_MPH}`;
     useAnnouncement(hint);
 
-    function finishEntry(mph: number | null) {
-        onChange(mph);
+    const closeDialog = useEffectEvent(onClose);
+    useEffect(() => {
+        if (!isComplete) return;
+        const timer = setTimeout(closeDialog, CLOSE_DELAY_MS);
+        return () => clearTimeout(timer);
+    }, [isComplete]);
+
+    function removeSpeed() {
+        onChange(null);
         onClose();
     }
 
-    function appendDigit(digit: string, event: GestureResponderEvent) {
+    function appendDigit(digit: string) {
+        if (isComplete) return;
         const newDigits = isInvalid ? digit : digits + digit;
         setDigits(newDigits);
-        if (classifySpeedDigits(newDigits) !== 'complete') return;
-        // The pad is beneath this key.
-        blockRepeatTap?.(event);
-        finishEntry(Number(newDigits));
+        if (classifySpeedDigits(newDigits) === 'complete') onChange(Number(newDigits));
     }
 
     return (
@@ -50,9 +56,7 @@ export function SpeedDialog({ pitch, onChange, onClose }: SpeedDialogProps) {
             cancelText={pitch.mph === null ? 'Skip' : `Keep ${pitch.mph}`}
             onCancel={onClose}
             confirm={
-                pitch.mph === null
-                    ? undefined
-                    : { mode: 'text', text: 'Remove speed', isDestructive: true, onPress: () => finishEntry(null) }
+                pitch.mph === null ? undefined : { mode: 'text', text: 'Remove speed', isDestructive: true, onPress: removeSpeed }
             }
         >
             <AppText variant="display" isCentered>{`${digits || EMPTY_VALUE} mph`}</AppText>
@@ -61,12 +65,7 @@ export function SpeedDialog({ pitch, onChange, onClose }: SpeedDialogProps) {
             </AppText>
             <Row wraps style={styles.keys}>
                 {DIGITS.map((digit) => (
-                    <Touchable
-                        key={digit}
-                        onPress={(event) => appendDigit(digit, event)}
-                        style={styles.key}
-                        testID={`digit-${digit}`}
-                    >
+                    <Touchable key={digit} onPress={() => appendDigit(digit)} style={styles.key} testID={`digit-${digit}`}>
                         <AppText variant="display" fitsBox>
                             {digit}
                         </AppText>

@@ -71,7 +71,7 @@ const HeatGridCell = memo(function HeatGridCell({ zone, count, percent, level, i
 
 const styles = StyleSheet.create({
     container: { gap: SPACE.sm },
-    fill: { flex: 1 },
+    fill: { flex: 1, maxHeight: 420 },
     square: { width: '100%', aspectRatio: 1.08 },
     mitt: { position: 'absolute', top: 5, left: 5 },
     legend: { justifyContent: 'center' },

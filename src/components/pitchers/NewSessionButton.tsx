@@ -11,6 +11,7 @@ export function NewSessionButton({ pitcher }: NewSessionButtonProps) {
         <Footer>
             <ActionButton
                 text="New session"
+                caption={`for ${pitcher.name}`}
                 icon="baseball"
                 onPress={() => router.push(`/pitcher/${pitcher.id}/new-session`)}
                 testID="new-session"

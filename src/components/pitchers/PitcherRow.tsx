@@ -3,8 +3,7 @@ import { formatQuantity } from '../../domain/format';
 import { describePitcher, getInitials, type Pitcher } from '../../domain/pitcher';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useToday } from '../../hooks/useToday';
-import { setCurrentPitcher } from '../../state/appState/appStateThunks';
-import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { useAppSelector } from '../../state/hooks';
 import { selectPitcherOutings } from '../../state/sessions/sessionSelectors';
 import { selectAvailability } from '../../state/workload/workloadSelectors';
 import { createThemedStyles, RADIUS, SIZE, SPACE, useColors } from '../../styles/theme';
@@ -15,19 +14,19 @@ import { PitcherSwipeActions } from './PitcherSwipeActions';
 interface PitcherRowProps {
     pitcher: Pitcher;
     isCurrent: boolean;
+    onPress: () => void;
 }
 
-export function PitcherRow({ pitcher, isCurrent }: PitcherRowProps) {
+export function PitcherRow({ pitcher, isCurrent, onPress }: PitcherRowProps) {
     const styles = useStyles();
     const colors = useColors();
-    const dispatch = useAppDispatch();
     const sessionCount = useAppSelector((state) => selectPitcherOutings(state, pitcher.id).length);
 
     return (
         <PitcherSwipeActions pitcher={pitcher}>
             <Touchable
                 aria-expanded={isCurrent}
-                onPress={() => dispatch(setCurrentPitcher(pitcher.id))}
+                onPress={onPress}
                 style={[styles.row, isCurrent && styles.currentRow]}
                 testID="pitcher-row"
             >

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { describePitch } from '../../domain/pitch';
+import { joinDetails } from '../../domain/format';
+import { describePitch, getResult, RULING_NAMES } from '../../domain/pitch';
 import type { Session } from '../../domain/session';
 import { describeEvent } from '../../domain/sessionEvent';
 import { selectLastOutcomeName, selectLastPitch, selectTrailingEvent } from '../../state/charting/chartingSelectors';
@@ -21,6 +22,7 @@ export function LastPitchRow({ session }: LastPitchRowProps) {
     const dispatch = useAppDispatch();
     return (
         <Row style={styles.row}>
+            <PanelButton text="Undo" icon="undo" isCompact onPress={() => dispatch(undoLastEntry())} testID="undo" />
             <Touchable
                 accessibilityHint="Opens the pitch log"
                 onPress={() => router.navigate(`/session/${session.id}/log`)}
@@ -39,7 +41,6 @@ export function LastPitchRow({ session }: LastPitchRowProps) {
                 onPress={() => dispatch(flipLastPitch())}
                 testID="flip"
             />
-            <PanelButton text="Undo" icon="undo" isCompact onPress={() => dispatch(undoLastEntry())} testID="undo" />
         </Row>
     );
 }
@@ -51,7 +52,12 @@ function LastPitchText({ session }: LastPitchRowProps) {
     const trailingEvent = useAppSelector(selectTrailingEvent);
     const outcomeName = useAppSelector(selectLastOutcomeName);
 
-    const pitchText = lastPitch ? describePitch(lastPitch, session.pitchLabels, outcomeName) : 'Tap where the pitch crossed';
+    const resultName = lastPitch && RULING_NAMES[lastPitch.call ?? getResult(lastPitch)];
+    const pitchText = lastPitch
+        ? describePitch(lastPitch, session.pitchLabels, outcomeName ?? resultName)
+        : 'Tap where the pitch crossed';
+    // After an event, Flip and the marks still act on the last pitch, so it stays in view.
+    const eventText = trailingEvent && joinDetails(lastPitch && `#${lastPitch.seq}`, resultName, describeEvent(trailingEvent));
     return (
         <AppText
             variant="smallLabel"
@@ -62,7 +68,7 @@ function LastPitchText({ session }: LastPitchRowProps) {
             style={styles.text}
             testID="last-pitch"
         >
-            {trailingEvent ? describeEvent(trailingEvent) : pitchText}
+            {eventText ?? pitchText}
         </AppText>
     );
 }

@@ -42,7 +42,7 @@ export function LiveSession({ pitcher, session }: LiveSessionProps) {
 }
 
 const styles = StyleSheet.create({
-    body: { flex: 1, flexDirection: 'row', paddingVertical: 6, paddingHorizontal: SPACE.sm },
+    body: { flex: 1, flexDirection: 'row', paddingVertical: 5, paddingHorizontal: SPACE.sm },
     tabletBody: { paddingVertical: SPACE.lg, paddingHorizontal: SPACE.lg },
-    controls: { flex: 1, gap: 6 },
+    controls: { flex: 1, gap: 5 },
 });

@@ -24,6 +24,8 @@ export function Scoreboard({ pitcher, session }: ScoreboardProps) {
     const insets = useSafeAreaInsets();
     const endSession = useEndSession();
     const hasReliever = useAppSelector((state) => state.pitchers.length > 1);
+    // Depends on the whole staff, so that a change of pitcher does not move the pad.
+    const usesArmCare = useAppSelector((state) => state.pitchers.some(({ level }) => level !== null));
     const isLongName = pitcher.name.length > MAX_SINGLE_LINE_NAME_LENGTH;
 
     return (
@@ -54,7 +56,7 @@ export function Scoreboard({ pitcher, session }: ScoreboardProps) {
                 {session.tracksCount && <CountButton />}
                 <RunningTotals />
             </Row>
-            <WorkloadLine />
+            {usesArmCare && <WorkloadLine date={session.date} />}
         </View>
     );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { formatDate } from '../../domain/calendar';
 import { isOutingStale } from '../../domain/outing';
 import { useConfirmation } from '../../hooks/useConfirmation';
@@ -14,20 +14,24 @@ export function useStaleSessionPrompt(isEnabled: boolean): void {
     const { dispatch, getState } = useAppStore();
     const { getCurrentTime } = useServices();
     const requestConfirmation = useConfirmation();
+    const isAsking = useRef(false);
 
     const promptIfStale = useCallback(async () => {
         const outing = selectActiveOuting(getState());
         const now = getCurrentTime();
-        if (!isEnabled || !outing || !isOutingStale(outing, now)) return;
+        if (!isEnabled || isAsking.current || !outing || !isOutingStale(outing, now)) return;
 
         const { id, pitcherId, kind, date } = outing.session;
-        void dispatch(updateSession(id, { stalePromptAt: now.toISOString() }));
+        isAsking.current = true;
         const startsNewSession = await requestConfirmation({
             title: 'Continue this session?',
             message: `This ${kind} has been open since ${formatDate(date)}. New pitches would be saved under that date.`,
             cancelText: 'Continue it',
             confirmText: 'Start today’s',
+            ignoresOutsideTap: true,
         });
+        await dispatch(updateSession(id, { stalePromptAt: getCurrentTime().toISOString() }));
+        isAsking.current = false;
         if (startsNewSession) router.push(`/pitcher/${pitcherId}/new-session`);
     }, [isEnabled, dispatch, getState, getCurrentTime, requestConfirmation]);
 

@@ -55,6 +55,6 @@ const useStyles = createThemedStyles((colors) =>
         header: { flexDirection: 'row', paddingBottom: SPACE.xs },
         row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6, borderTopWidth: 1, borderColor: colors.divider },
         name: { flex: 1.35 },
-        value: { flex: 1, textAlign: 'right' },
+        value: { flex: 1, fontSize: 14, textAlign: 'right' },
     })
 );

@@ -31,6 +31,7 @@ export function ConfirmationProvider({ children }: ConfirmationProviderProps) {
             {request && (
                 <AppDialog
                     title={request.title}
+                    ignoresOutsideTap={request.ignoresOutsideTap}
                     cancelText={request.cancelText}
                     onCancel={() => answerRequest(false)}
                     confirm={

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { formatPitchCount } from '../../domain/format';
+import { describeOtherCounts } from '../../domain/outing';
 import { listTotalFigures } from '../../domain/statistics/totals';
 import { SCOREBOARD } from '../../styles/theme';
 import { AppText, Row, ScoreboardFigure } from '../common';
@@ -7,6 +7,7 @@ import { SessionHeading, type ReviewProps } from '../review';
 
 export function SummaryHeading({ review }: ReviewProps) {
     const { session, pitches } = review.outing;
+    const otherCounts = describeOtherCounts(review);
     return (
         <SessionHeading review={review}>
             <Row style={styles.figures}>
@@ -14,11 +15,10 @@ export function SummaryHeading({ review }: ReviewProps) {
                     <ScoreboardFigure key={id} label={label} value={value} isPercent={id === 'summary-strike-pct'} testID={id} />
                 ))}
             </Row>
-            {session.officialPitchCount !== null && (
-                <AppText
-                    variant="caption"
-                    color={SCOREBOARD.dimChalk}
-                >{`Official count: ${formatPitchCount(session.officialPitchCount)}`}</AppText>
+            {otherCounts !== '' && (
+                <AppText variant="caption" color={SCOREBOARD.dimChalk}>
+                    {otherCounts}
+                </AppText>
             )}
             {session.comment !== null && (
                 <AppText variant="caption" color={SCOREBOARD.chalk} testID="summary-comment">

@@ -7,7 +7,7 @@ import { PitchTable, ReviewScreen, SnapshotActions, SnapshotArea, type ReviewPro
 import { ComparisonCard } from './ComparisonCard';
 import { FindingsCard } from './FindingsCard';
 import { GameCard } from './GameCard';
-import { SessionLinks } from './SessionLinks';
+import { SessionActions } from './SessionActions';
 import { SummaryHeading } from './SummaryHeading';
 
 export function SummaryScreen() {
@@ -22,13 +22,16 @@ const SummaryContent = memo(function SummaryContent({ review }: ReviewProps) {
 
     const speedTable = buildSpeedTable(outing);
     const tables = (
-        <SnapshotArea viewRef={snapshotRef}>
-            <SummaryHeading review={review} />
-            <Card>
-                <PitchTable table={buildTypeTable(outing)} testIDPrefix="type-row" />
-            </Card>
-            <ComparisonCard review={review} />
-        </SnapshotArea>
+        <>
+            <SessionActions review={review} />
+            <SnapshotArea viewRef={snapshotRef}>
+                <SummaryHeading review={review} />
+                <Card>
+                    <PitchTable table={buildTypeTable(outing)} testIDPrefix="type-row" />
+                </Card>
+                <ComparisonCard review={review} />
+            </SnapshotArea>
+        </>
     );
     const details = (
         <>
@@ -40,7 +43,6 @@ const SummaryContent = memo(function SummaryContent({ review }: ReviewProps) {
                     <PitchTable table={speedTable} testIDPrefix="speed-row" />
                 </Card>
             )}
-            <SessionLinks review={review} />
         </>
     );
     return <Columns first={tables} second={details} scrollRef={scrollRef} />;

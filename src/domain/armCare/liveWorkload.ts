@@ -10,7 +10,10 @@ export interface LiveWorkload {
     mustRest: boolean;
     /** The count has just come near the limit, or is at or over it. */
     needsAlert: boolean;
+    /** Example: "61 of 85". */
     total: string;
+    /** What `total` covers. */
+    scope: 'day' | 'game';
     advice: string;
     source: string;
 }
@@ -41,13 +44,12 @@ function getStatus(remainingCount: number): LiveWorkload['status'] {
     return remainingCount <= NEAR_LIMIT_PITCH_COUNT ? 'nearLimit' : 'normal';
 }
 
-/** Returns null for a pitcher without a level. */
-export function getLiveWorkload(query: ArmCareQuery): LiveWorkload | null {
-    if (query.pitcher.level === null) return null;
+export function getLiveWorkload(query: ArmCareQuery): LiveWorkload {
     const rules = getArmCareRules(query.pitcher);
     if (!rules) {
-        const total = `${formatPitchCount(countPitchesOn(query.loads, query.date))} today`;
-        return { status: 'normal', mustRest: false, needsAlert: false, total, advice: '', source: 'Adult, no limit' };
+        const total = `${formatPitchCount(countPitchesOn(query.loads, query.date))}`;
+        const source = query.pitcher.level === null ? 'Set age for limits and rest days' : 'Adults have no limit';
+        return { status: 'normal', mustRest: false, needsAlert: false, total, scope: 'day', advice: '', source };
     }
 
     const day = assessPitchingDay(rules, query);
@@ -57,10 +59,9 @@ export function getLiveWorkload(query: ArmCareQuery): LiveWorkload | null {
         status: getStatus(remainingCount),
         mustRest: day.mustRest,
         needsAlert: remainingCount === NEAR_LIMIT_PITCH_COUNT || remainingCount <= 0,
-        total: isGameLimitNearer
-            ? `${day.gamePitchCount} of ${rules.gameLimit} this game`
-            : `${day.dayPitchCount} of ${day.dailyLimit} today`,
+        total: isGameLimitNearer ? `${day.gamePitchCount} of ${rules.gameLimit}` : `${day.dayPitchCount} of ${day.dailyLimit}`,
+        scope: isGameLimitNearer ? 'game' : 'day',
         advice: getAdvice(rules, day, remainingCount),
-        source: rules.source.shortName,
+        source: `${rules.source.shortName} · League rules may differ`,
     };
 }

@@ -49,6 +49,6 @@ export function computeConsistency(pitches: readonly Pitch[]): Figure & { descri
     const score = computeScore(pitches);
     const suffix = pitches.some(({ target }) => target !== null) ? ' around the target' : '';
     const hasEnoughPitches = score !== null && pitches.length >= MIN_PITCHES_TO_DESCRIBE;
-    const description = hasEnoughPitches ? describeScore(score) + suffix : 'Too few pitches to judge';
+    const description = hasEnoughPitches ? describeScore(score) + suffix : 'Too few pitches to be sure';
     return { id: 'consistency', label: 'Consistency', value: score ?? EMPTY_VALUE, description };
 }

@@ -1,5 +1,5 @@
-import { formatPitchCount, joinDetails } from '../../domain/format';
-import type { Outing, OutingReview } from '../../domain/outing';
+import { joinDetails } from '../../domain/format';
+import { describeOtherCounts, type Outing, type OutingReview } from '../../domain/outing';
 import { describePitcher } from '../../domain/pitcher';
 import { describeSession, hasTargets } from '../../domain/session';
 import { listAccuracyFigures, listMissFigures } from '../../domain/statistics/accuracy';
@@ -63,7 +63,7 @@ export function renderSessionPage(review: OutingReview): Markup {
         describeSession(session),
         describePitcher(pitcher),
         session.plan && `Plan: ${session.plan.name}`,
-        session.officialPitchCount !== null && `Official count: ${formatPitchCount(session.officialPitchCount)}`
+        describeOtherCounts(review)
     );
     return renderPage(pitcher.name, subtitle, [
         renderNote(session.comment),

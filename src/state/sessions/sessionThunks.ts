@@ -6,6 +6,7 @@ import { createSession, type Session, type SessionSetup } from '../../domain/ses
 import { getRememberedOptions } from '../../domain/settings';
 import { selectSituation } from '../charting/chartingSelectors';
 import { selectPitcher } from '../pitchers/pitcherSelectors';
+import { sessionOpened } from '../review/reviewSlice';
 import type { AppThunk } from '../store';
 import { commitMetadata, queueWrite, type WriteThunk } from '../writes';
 import { activeSessionChanged } from './sessionActions';
@@ -71,6 +72,8 @@ export function endSession(): WriteThunk {
         if (!activeOuting) return;
         await dispatch(commitMetadata((tables) => closeOuting(tables, activeOuting, getCurrentTime().toISOString())));
         dispatch(activeSessionChanged());
+        // A backdated session is not the latest, which Summary would otherwise show.
+        dispatch(sessionOpened(activeOuting.session.id));
     });
 }
 

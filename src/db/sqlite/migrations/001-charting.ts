@@ -1,11 +1,12 @@
+// SQLite counts code points where the forms count graphemes, so text bounds are 15 times the forms' limits.
 export const CHARTING = [
     `CREATE TABLE pitchers (
         id TEXT PRIMARY KEY,
-        name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 30),
+        name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 450),
         throws TEXT NOT NULL CHECK (throws IN ('L', 'R')),
         sport TEXT NOT NULL CHECK (sport IN ('baseball', 'softball')),
         level TEXT CHECK (level IN ('7-8', '9-10', '11-12', '13-14', '15-16', '17-18', '19-22', 'adult')),
-        notes TEXT CHECK (length(notes) <= 200),
+        notes TEXT CHECK (length(notes) <= 3000),
         createdAt TEXT NOT NULL
     ) STRICT`,
     `CREATE TRIGGER pitcherLimit AFTER INSERT ON pitchers
@@ -16,7 +17,7 @@ export const CHARTING = [
         id TEXT PRIMARY KEY,
         pitcherId TEXT NOT NULL REFERENCES pitchers (id) ON DELETE CASCADE,
         kind TEXT NOT NULL CHECK (kind IN ('game', 'bullpen')),
-        comment TEXT CHECK (length(comment) <= 200),
+        comment TEXT CHECK (length(comment) <= 3000),
         date TEXT NOT NULL CHECK (date IS date(date, '+0 days')),
         status TEXT NOT NULL CHECK (status IN ('active', 'complete')),
         startedAt TEXT NOT NULL,

@@ -20,7 +20,7 @@ export const COMMAND = [
 
     `CREATE TABLE plans (
         id TEXT PRIMARY KEY,
-        name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 30),
+        name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 450),
         steps TEXT NOT NULL CHECK (json_array_length(steps) >= 1)
     ) STRICT`,
     `INSERT INTO plans (id, name, steps)
