@@ -1,10 +1,28 @@
-import { useIsFocused } from 'expo-router';
-import { useAppSelector } from '../state/hooks';
+import { useNavigation } from 'expo-router';
+import { useCallback, useSyncExternalStore } from 'react';
+import { useAppStore } from '../state/hooks';
 import type { RootState } from '../state/store';
 
-const treatAsEqual = () => true;
-
-/** Like `useAppSelector`, but does not re-render while the screen is hidden. Tabs stay mounted after their first visit. */
+/**
+ * Like `useAppSelector`, but neither selects nor re-renders while the screen is hidden, since tabs stay mounted.
+ * `selector` must return the same value for the same state.
+ */
 export function useFocusedSelector<Value>(selector: (state: RootState) => Value): Value {
-    return useAppSelector(selector, useIsFocused() ? Object.is : treatAsEqual);
+    const store = useAppStore();
+    const navigation = useNavigation();
+
+    const subscribe = useCallback(
+        (onChange: () => void) => {
+            const removeFocusListener = navigation.addListener('focus', onChange);
+            const removeStoreListener = store.subscribe(() => {
+                if (navigation.isFocused()) onChange();
+            });
+            return () => {
+                removeFocusListener();
+                removeStoreListener();
+            };
+        },
+        [store, navigation]
+    );
+    return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }

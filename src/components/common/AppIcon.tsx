@@ -1,4 +1,5 @@
 import { MaterialDesignIcons, type MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons';
+import { memo } from 'react';
 
 export type IconName = MaterialDesignIconsIconName;
 
@@ -9,6 +10,6 @@ interface AppIconProps {
 }
 
 /** Decorative: the control around it carries the accessible name. */
-export function AppIcon({ name, color, size = 24 }: AppIconProps) {
+export const AppIcon = memo(function AppIcon({ name, color, size = 24 }: AppIconProps) {
     return <MaterialDesignIcons name={name} color={color} size={size} aria-hidden />;
-}
+});

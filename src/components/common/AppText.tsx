@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { FONTS } from '../../styles/fonts';
 import { useColors } from '../../styles/theme';
@@ -13,7 +14,15 @@ interface AppTextProps extends TextProps {
 
 const FIT_PROPS: TextProps = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.2 };
 
-export function AppText({ variant = 'body', color, isMuted, isCentered, fitsBox, style, ...textProps }: AppTextProps) {
+export const AppText = memo(function AppText({
+    variant = 'body',
+    color,
+    isMuted,
+    isCentered,
+    fitsBox,
+    style,
+    ...textProps
+}: AppTextProps) {
     const colors = useColors();
     const textColor = color ?? (isMuted ? colors.mutedText : colors.text);
     return (
@@ -24,7 +33,7 @@ export function AppText({ variant = 'body', color, isMuted, isCentered, fitsBox,
             style={[styles[variant], isCentered && alignment.center, { color: textColor }, style]}
         />
     );
-}
+});
 
 const alignment = StyleSheet.create({ center: { textAlign: 'center' } });
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatDate } from '../../domain/calendar';
 import { formatPitchCount, joinDetails } from '../../domain/format';
@@ -13,11 +14,11 @@ import { Touchable } from './Touchable';
 interface OutingRowProps {
     outing: Outing;
     isShown?: boolean;
-    onPress: () => void;
+    onOpen: (sessionId: string) => void;
     testID: string;
 }
 
-export function OutingRow({ outing: { session, pitches }, isShown, onPress, testID }: OutingRowProps) {
+export const OutingRow = memo(function OutingRow({ outing: { session, pitches }, isShown, onOpen, testID }: OutingRowProps) {
     const styles = useStyles();
     const { pitchCount, strikePercent, strikeRate } = computeTotals(pitches);
     const date = formatDate(session.date);
@@ -31,7 +32,7 @@ export function OutingRow({ outing: { session, pitches }, isShown, onPress, test
         <Touchable
             accessibilityHint="Opens this session"
             accessibilityState={{ selected: isShown }}
-            onPress={onPress}
+            onPress={() => onOpen(session.id)}
             style={[styles.row, isShown && styles.shownRow]}
             testID={testID}
         >
@@ -49,7 +50,7 @@ export function OutingRow({ outing: { session, pitches }, isShown, onPress, test
             </Fill>
         </Touchable>
     );
-}
+});
 
 const useStyles = createThemedStyles((colors) =>
     StyleSheet.create({

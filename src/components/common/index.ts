@@ -7,6 +7,7 @@ export { Card } from './Card';
 export { ChoiceGroup, type Choice } from './ChoiceGroup';
 export { Columns } from './Columns';
 export { DateField } from './DateField';
+export { Deferred } from './Deferred';
 export { Disclosure } from './Disclosure';
 export { EmptyState } from './EmptyState';
 export { ErrorText } from './ErrorText';

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import type { Pitcher } from '../../domain/pitcher';
 import { describeSession } from '../../domain/session';
@@ -18,10 +19,13 @@ export function StoredSessions({ pitcher }: StoredSessionsProps) {
     const dispatch = useAppDispatch();
     const outings = useFocusedSelector((state) => selectPitcherOutings(state, pitcher.id));
 
-    function openSession(sessionId: string) {
-        dispatch(sessionOpened(sessionId));
-        showTab('summary');
-    }
+    const openSession = useCallback(
+        (sessionId: string) => {
+            dispatch(sessionOpened(sessionId));
+            showTab('summary');
+        },
+        [dispatch]
+    );
 
     if (outings.length === 0) {
         return (
@@ -35,7 +39,7 @@ export function StoredSessions({ pitcher }: StoredSessionsProps) {
             {outings.map((outing) => (
                 <Row key={outing.session.id}>
                     <Fill>
-                        <OutingRow outing={outing} onPress={() => openSession(outing.session.id)} testID="session-row" />
+                        <OutingRow outing={outing} onOpen={openSession} testID="session-row" />
                     </Fill>
                     <IconButton
                         icon="pencil-outline"

@@ -12,27 +12,32 @@ export interface ReviewProps {
 
 interface ReviewScreenProps {
     title: string;
+    emptyTitle?: string;
     Content: ComponentType<ReviewProps>;
 }
 
 /** The frame that Zone and Summary share. */
-export function ReviewScreen({ title, Content }: ReviewScreenProps) {
+export function ReviewScreen({ title, emptyTitle, Content }: ReviewScreenProps) {
     const review = useFocusedSelector(selectShownReview);
     return (
         <Screen title={title}>
             {review && review.outing !== review.defaultOuting && (
                 <OlderSessionBanner defaultSession={review.defaultOuting.session} />
             )}
-            {review ? <Content review={review} /> : <NoPitches message="Chart a session, and it shows up here." />}
+            {review ? (
+                <Content review={review} />
+            ) : (
+                <NoPitches title={emptyTitle} message="Chart a session, and it shows up here." />
+            )}
         </Screen>
     );
 }
 
-export function NoPitches({ message }: { message: string }) {
+export function NoPitches({ title = 'No pitches recorded yet', message }: { title?: string; message: string }) {
     return (
         <EmptyState
             icon="view-grid-outline"
-            title="No pitches recorded yet"
+            title={title}
             message={message}
             action={{ text: 'Go to Play Ball', onPress: () => showTab('play') }}
         />

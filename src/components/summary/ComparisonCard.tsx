@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch } from '../../state/hooks';
 import { sessionOpened } from '../../state/review/reviewSlice';
@@ -6,6 +7,7 @@ import type { ReviewProps } from '../review';
 
 export function ComparisonCard({ review }: ReviewProps) {
     const dispatch = useAppDispatch();
+    const openSession = useCallback((sessionId: string) => dispatch(sessionOpened(sessionId)), [dispatch]);
     return (
         <Card title="Recent sessions">
             <View>
@@ -14,7 +16,7 @@ export function ComparisonCard({ review }: ReviewProps) {
                         key={outing.session.id}
                         outing={outing}
                         isShown={outing === review.outing}
-                        onPress={() => dispatch(sessionOpened(outing.session.id))}
+                        onOpen={openSession}
                         testID="compare-row"
                     />
                 ))}

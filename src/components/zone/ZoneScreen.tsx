@@ -5,7 +5,7 @@ import { getPitchName, PITCH_TYPES, type PitchType } from '../../domain/pitchTyp
 import { describeSession } from '../../domain/session';
 import { computeTotals, filterByLabel } from '../../domain/statistics/totals';
 import { SCOREBOARD } from '../../styles/theme';
-import { AppText, ChoiceGroup, Columns, type Choice } from '../common';
+import { AppText, ChoiceGroup, Columns, Deferred, type Choice } from '../common';
 import { HeatGrid } from '../grid';
 import { NoPitches, ReviewScreen, SessionHeading, SnapshotActions, SnapshotArea, type ReviewProps } from '../review';
 import { AccuracyCard } from './AccuracyCard';
@@ -44,10 +44,10 @@ const ZoneContent = memo(function ZoneContent({ review }: ReviewProps) {
         </>
     );
     const details = (
-        <>
+        <Deferred>
             <AccuracyCard review={review} filter={labelFilter} />
             <SnapshotActions review={review} viewRef={snapshotRef} testIDName="zone-snapshot" />
-        </>
+        </Deferred>
     );
     return <Columns first={grid} second={details} />;
 });

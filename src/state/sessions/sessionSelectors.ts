@@ -1,20 +1,23 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { isDiscardedOnEnd, type Outing } from '../../domain/outing';
-import { MAX_SESSIONS_PER_PITCHER } from '../../domain/session';
+import { MAX_SESSIONS_PER_PITCHER, type Session } from '../../domain/session';
 import { selectPitcher } from '../pitchers/pitcherSelectors';
 import type { RootState } from '../store';
 
 const EMPTY_LIST: readonly never[] = [];
 
+/** An outing keeps its identity until its own data changes, so a pitch does not re-render the other sessions. */
+const getOuting = weakMapMemoize((session: Session, pitches: Outing['pitches'], events: Outing['events']): Outing => ({
+    session,
+    pitches,
+    events,
+}));
+
 /** Newest first. */
 export const selectOutings = createSelector(
     [(state: RootState) => state.sessions, (state: RootState) => state.pitches, (state: RootState) => state.events],
     (sessions, pitches, events): Outing[] =>
-        sessions.map((session) => ({
-            session,
-            pitches: pitches[session.id] ?? EMPTY_LIST,
-            events: events[session.id] ?? EMPTY_LIST,
-        }))
+        sessions.map((session) => getOuting(session, pitches[session.id] ?? EMPTY_LIST, events[session.id] ?? EMPTY_LIST))
 );
 
 export const selectOuting = (state: RootState, sessionId: string | null) =>
