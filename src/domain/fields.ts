@@ -27,7 +27,10 @@ function createTextSchema(maxLength: number) {
     );
 }
 
-export const nameSchema = createTextSchema(MAX_NAME_LENGTH).check(z.minLength(1, 'Enter a name'));
+export const nameSchema = createTextSchema(MAX_NAME_LENGTH).check(
+    z.overwrite((name) => name.replace(/\s+/g, ' ')),
+    z.minLength(1, 'Enter a name')
+);
 
 /** Optional free text. Blank text becomes null. */
 export const noteSchema = z.pipe(
@@ -48,7 +51,8 @@ export const pitcherDetailsSchema = z.object({
     pitchLabels: pitchLabelsSchema,
 });
 
-export const dateSchema = z.iso.date('Not a real date').check(z.regex(/^(19|2\d)/, 'Not a real date'));
+const DATE_MESSAGE = 'Not a real date in the form YYYY-MM-DD';
+export const dateSchema = z.iso.date(DATE_MESSAGE).check(z.regex(/^(19|2\d)/, DATE_MESSAGE));
 
 export const stepPitchCountSchema = z.int().check(z.gte(1), z.lte(MAX_STEP_PITCHES));
 

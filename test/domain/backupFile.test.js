@@ -12,6 +12,7 @@ test.each([
     ['CRLF line ends', BACKUP_TEXT.replaceAll('\n', '\r\n')],
     ['tab indentation', JSON.stringify(JSON.parse(BACKUP_TEXT), null, '\t')],
     ['another key order', JSON.stringify(JSON.parse(BACKUP_TEXT), reverseKeys)],
+    ['timestamps with an offset', BACKUP_TEXT.replaceAll(/T18:(.*)Z/g, ' 13:$1-05:00')],
     ['decomposed accents', BACKUP_TEXT.normalize('NFD')],
 ])('a backup with %s reads the same', async (_name, text) => {
     expect(text).not.toBe(BACKUP_TEXT);
@@ -37,7 +38,7 @@ test.each([
     ['has 2 active sessions', ({ sessions }) => (sessions[0].status = 'active')],
     ['Pitch 1 in the backup belongs to no session', ({ pitches }) => (pitches[0].sessionId = 'missing')],
     ['Pitch 2 in the backup has an invalid zone: 13.', ({ pitches }) => (pitches[1].zone = 13)],
-    ['has an invalid date: "2027-02-30". Not a real date.', ({ sessions }) => (sessions[0].date = '2027-02-30')],
+    ['has an invalid date: "2027-02-30". Not a real date', ({ sessions }) => (sessions[0].date = '2027-02-30')],
     ['has an invalid name. Use 30 characters or fewer.', ({ pitchers }) => (pitchers[0].name = 'a'.repeat(99))],
     ['has a missing or repeated pitch number', ({ pitches }) => pitches.shift()],
     ['has events that are out of order', ({ events }) => (events[0].afterSeq = 99)],

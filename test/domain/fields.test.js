@@ -2,8 +2,8 @@ import { dateSchema, nameSchema, noteSchema } from '../../src/domain/fields';
 
 const getError = (schema, value) => schema.safeParse(value).error?.issues[0].message;
 
-test('a name is trimmed', () => {
-    expect(nameSchema.parse('  Sam Reed \n')).toBe('Sam Reed');
+test('a name loses stray white space', () => {
+    expect(nameSchema.parse('  Sam\u00a0 Reed \n')).toBe('Sam Reed');
 });
 
 test.each(['', '   ', '\u00a0'])('the blank name %j is refused', (name) => {
@@ -29,5 +29,5 @@ test('a note holds at most 200 characters', () => {
 });
 
 test.each(['2027-02-29', '2027-13-01', '1/2/2027'])('%s is not a date', (date) => {
-    expect(getError(dateSchema, date)).toBe('Not a real date');
+    expect(getError(dateSchema, date)).toBe('Not a real date in the form YYYY-MM-DD');
 });

@@ -21,7 +21,14 @@ import { ZONES } from '../zones';
 const createIntegerSchema = (minimum: number, maximum = 1_000_000) => z.int().check(z.gte(minimum), z.lte(maximum));
 
 const id = z.guid();
-const timestamp = z.iso.datetime();
+/** Accepts the spellings that JSON tools rewrite a timestamp to, and converts them to the one that sorts as text. */
+const timestamp = z.pipe(
+    z.string().check(
+        z.overwrite((text) => text.replace(' ', 'T')),
+        z.iso.datetime({ offset: true })
+    ),
+    z.transform((text) => new Date(text).toISOString())
+);
 const zone = z.literal(ZONES);
 const type = z.enum(PITCH_TYPES);
 const inning = createIntegerSchema(1);

@@ -14,7 +14,7 @@ const getOuting = weakMapMemoize((session: Session, pitches: Outing['pitches'], 
 }));
 
 /** Newest first. */
-export const selectOutings = createSelector(
+const selectOutings = createSelector(
     [(state: RootState) => state.sessions, (state: RootState) => state.pitches, (state: RootState) => state.events],
     (sessions, pitches, events): Outing[] =>
         sessions.map((session) => getOuting(session, pitches[session.id] ?? EMPTY_LIST, events[session.id] ?? EMPTY_LIST))

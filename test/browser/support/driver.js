@@ -82,7 +82,6 @@ export const test = baseTest.extend({
         const errors = [];
         page.on('pageerror', (error) => errors.push(error.message));
         await runTest(createDriver(page));
-        // expo-audio's web player drops the promise of HTMLMediaElement.play(), which rejects when a sound is restarted.
-        expect(errors.filter((message) => !message.includes('play() request was interrupted'))).toEqual([]);
+        expect(errors).toEqual([]);
     },
 });
