@@ -8,18 +8,16 @@ const VIEWPORTS = [
 ];
 
 for (const viewport of VIEWPORTS) {
-    const size = `${viewport.width}x${viewport.height}`;
-    test.describe(size, () => {
-        test.use({ viewport });
-        for (const screen of SCREENS) {
-            test(screen.name, async ({ page }) => {
-                await openScreen(page, screen);
-                for (const colorScheme of ['light', 'dark']) {
-                    await page.emulateMedia({ colorScheme });
-                    await page.waitForTimeout(250);
-                    await page.screenshot({ path: `dist/screenshots/${size}-${colorScheme}/${screen.name}.png` });
-                }
-            });
-        }
-    });
+    for (const colorScheme of ['light', 'dark']) {
+        const variant = `${viewport.width}x${viewport.height}-${colorScheme}`;
+        test.describe(variant, () => {
+            test.use({ viewport, colorScheme });
+            for (const screen of SCREENS) {
+                test(screen.name, async ({ page }) => {
+                    await openScreen(page, screen);
+                    await page.screenshot({ path: `dist/screenshots/${variant}/${screen.name}.png` });
+                });
+            }
+        });
+    }
 }

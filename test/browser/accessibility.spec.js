@@ -23,14 +23,15 @@ function findSmallTargets(page) {
 
 test.use({ viewport: { width: 375, height: 667 } });
 
-for (const screen of SCREENS) {
-    test(`${screen.name} is accessible in both themes`, async ({ page }) => {
-        await openScreen(page, screen);
-        expect.soft(await findSmallTargets(page)).toEqual([]);
-        expect.soft(await findSeriousViolations(page)).toEqual([]);
-        await page.emulateMedia({ colorScheme: 'dark' });
-        // Outlasts the colour transition of the buttons.
-        await page.waitForTimeout(500);
-        expect.soft(await findSeriousViolations(page)).toEqual([]);
+for (const colorScheme of ['light', 'dark']) {
+    test.describe(colorScheme, () => {
+        test.use({ colorScheme });
+        for (const screen of SCREENS) {
+            test(`${screen.name} is accessible`, async ({ page }) => {
+                await openScreen(page, screen);
+                expect.soft(await findSmallTargets(page)).toEqual([]);
+                expect.soft(await findSeriousViolations(page)).toEqual([]);
+            });
+        }
     });
 }

@@ -43,6 +43,28 @@ test(`no shown pitch is lost when the browser is killed mid-game, ${KILL_COUNT} 
     }
 });
 
+test('full storage refuses a pitch, and the next one is stored once there is room', async ({ app, page }) => {
+    await app.launchCharting();
+    await app.tapIds('pad-1');
+    await app.expectTexts({ 'total-pitches': '1' });
+    const [databaseWorker] = page.workers();
+    await databaseWorker.evaluate(() => {
+        const { prototype } = globalThis.FileSystemSyncAccessHandle;
+        const { write } = prototype;
+        globalThis.freeStorage = () => void (prototype.write = write);
+        prototype.write = () => {
+            throw new DOMException('Simulated full storage', 'QuotaExceededError');
+        };
+    });
+
+    await app.tapIds('pad-2');
+    await app.expectTexts({ toast: 'Pitch not saved', 'total-pitches': '1' });
+    await databaseWorker.evaluate(() => globalThis.freeStorage());
+    await app.tapIds('pad-3');
+    await app.expectTexts({ 'total-pitches': '2' });
+    expect((await app.readStoredData()).pitches).toMatchObject([{ zone: 1 }, { zone: 3, seq: 2 }]);
+});
+
 test('a session keeps its date in another time zone', async () => {
     const east = await launchProfile({ timezoneId: 'Pacific/Kiritimati' });
     await east.app.launchCharting();

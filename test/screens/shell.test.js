@@ -1,6 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter } from 'react-native';
 import * as heatMap from '../../src/domain/statistics/heatMap';
+import { DARK_COLORS } from '../../src/styles/palette';
 import { expectTexts, pressByIds, renderApp, typeText } from '../support/renderApp';
 import { launchChartingApp, launchTestApp } from '../support/testApp';
 
@@ -43,6 +44,15 @@ test.each([
     await renderApp(app);
     await pressByIds('open-settings', testId, 'back', 'tab-play', 'pad-1', 'pad-9');
     expect(app.services).toMatchObject(expectedServices);
+});
+
+test('the Dark setting applies after a relaunch', async () => {
+    const app = await launchTestApp();
+    await renderApp(app);
+    await pressByIds('open-settings', 'appearance-dark');
+    screen.unmount();
+    await renderApp(app);
+    expect(screen.getByText('No pitchers yet')).toHaveStyle({ color: DARK_COLORS.text });
 });
 
 describe('a form with unsaved changes', () => {

@@ -17,6 +17,10 @@ const SECTIONS = [
         heading: 'A strike outside the zone',
         text: 'If the batter swings at a pitch outside the zone or fouls it off, tap Strike (swing/foul) and then the cell. The toggle turns itself off after one pitch.',
     },
+    {
+        heading: 'A mis-tap',
+        text: 'Undo takes back the last pitch. Flip turns it from a strike to a ball, or back. Tap the line between them to correct any pitch.',
+    },
     { heading: 'No sound?', text: 'Sounds follow the silent switch. On Android, vibrate mode mutes them too.' },
 ];
 
