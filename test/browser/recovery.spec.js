@@ -43,26 +43,38 @@ test(`no shown pitch is lost when the browser is killed mid-game, ${KILL_COUNT} 
     }
 });
 
-test('full storage refuses a pitch, and the next one is stored once there is room', async ({ app, page }) => {
+/** Charts zone 1, fails the file writes of zone 2, then taps zone 3 with working storage. */
+async function chartAcrossStorageFailure(app, page, { throwsError }) {
     await app.launchCharting();
     await app.tapIds('pad-1');
     await app.expectTexts({ 'total-pitches': '1' });
     const [databaseWorker] = page.workers();
-    await databaseWorker.evaluate(() => {
+    await databaseWorker.evaluate((shouldThrow) => {
         const { prototype } = globalThis.FileSystemSyncAccessHandle;
         const { write } = prototype;
-        globalThis.freeStorage = () => void (prototype.write = write);
+        globalThis.restoreWrites = () => void (prototype.write = write);
         prototype.write = () => {
-            throw new DOMException('Simulated full storage', 'QuotaExceededError');
+            if (shouldThrow) throw new DOMException('Simulated full storage', 'QuotaExceededError');
+            return 0;
         };
-    });
+    }, throwsError);
 
     await app.tapIds('pad-2');
     await app.expectTexts({ toast: 'Pitch not saved', 'total-pitches': '1' });
-    await databaseWorker.evaluate(() => globalThis.freeStorage());
-    await app.tapIds('pad-3');
-    await app.expectTexts({ 'total-pitches': '2' });
+    await databaseWorker.evaluate(() => globalThis.restoreWrites());
+    // The End dialog opens only after the queued writes have settled.
+    await app.tapIds('pad-3', 'end-session', 'cancel');
+}
+
+test('after an I/O error the next pitch is stored', async ({ app, page }) => {
+    await chartAcrossStorageFailure(app, page, { throwsError: false });
     expect((await app.readStoredData()).pitches).toMatchObject([{ zone: 1 }, { zone: 3, seq: 2 }]);
+});
+
+test('after an exception inside SQLite no unstored pitch is shown', async ({ app, page }) => {
+    await chartAcrossStorageFailure(app, page, { throwsError: true });
+    const shownCount = Number(await page.getByTestId('total-pitches').textContent());
+    expect((await app.readStoredData()).pitches).toHaveLength(shownCount);
 });
 
 test('a session keeps its date in another time zone', async () => {

@@ -128,3 +128,14 @@ test('charting until the database fills up shows exactly the pitches that were s
     expect(app.getActiveOuting().pitches).toHaveLength(3 + storedCount);
     expect((await app.relaunch()).getActiveOuting()).toEqual(app.getActiveOuting());
 });
+
+test('no pitch is counted inside a transaction that a failed ROLLBACK left open', async () => {
+    const connection = createFailingConnection(openNodeConnection());
+    const app = await launchGame(connection);
+    connection.failAt(2);
+    jest.spyOn(connection, 'runScript').mockRejectedValueOnce(new Error('Simulated ROLLBACK failure'));
+    await app.dispatch(updateSettings({ appearance: 'dark' }));
+
+    expect(await app.recordPitches([1, 2])).toEqual([false, true]);
+    expect(connection.driver.inTransaction).toBe(false);
+});
