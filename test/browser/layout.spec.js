@@ -52,6 +52,7 @@ for (const { viewport, insets } of PHONES) {
                 await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
                 await app.launch();
                 await app.addPitcher(LONG_NAME, 'level-11-12');
+                await app.addPitcher('Reliever');
                 await app.startSession(LONG_NAME, ...optionIds);
                 const getBox = (testId) => page.getByTestId(testId).boundingBox();
                 const initialBox = await getBox('pad-9');

@@ -22,7 +22,7 @@ export function ScoreboardButton({ text, onPress, testID }: ScoreboardButtonProp
 
 const styles = StyleSheet.create({
     button: {
-        width: 68,
+        width: 64,
         height: SIZE.touchTarget,
         justifyContent: 'center',
         paddingHorizontal: SPACE.xs,
