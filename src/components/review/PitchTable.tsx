@@ -19,7 +19,7 @@ export function PitchTable({ table: { columns, rows }, testIDPrefix }: PitchTabl
                     Pitch
                 </AppText>
                 {columns.map((column) => (
-                    <AppText key={column} variant="caption" isMuted fitsBox style={styles.value}>
+                    <AppText key={column} variant="caption" isMuted fitsBox style={styles.columnTitle}>
                         {column}
                     </AppText>
                 ))}
@@ -55,6 +55,7 @@ const useStyles = createThemedStyles((colors) =>
         header: { flexDirection: 'row', paddingBottom: SPACE.xs },
         row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6, borderTopWidth: 1, borderColor: colors.divider },
         name: { flex: 1.35 },
+        columnTitle: { flex: 1, textAlign: 'right' },
         value: { flex: 1, fontSize: 14, textAlign: 'right' },
     })
 );
