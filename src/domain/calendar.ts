@@ -25,6 +25,10 @@ export function getDayOfMonth(date: IsoDate): number {
     return parseIsoDate(date).getDate();
 }
 
+export function getLaterDate(left: IsoDate, right: IsoDate): IsoDate {
+    return left > right ? left : right;
+}
+
 /** Counts calendar days, whatever their length in hours. */
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
     const result = parseIsoDate(date);

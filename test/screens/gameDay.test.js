@@ -64,6 +64,13 @@ test('availability changes the next morning without a relaunch', async () => {
     expectTexts({ availability: 'Available' });
 });
 
+test('rest still applies when a time zone change moves today before the game', async () => {
+    const app = await renderRestingPitcher();
+    app.services.setCurrentTime(new Date(2027, 0, 10, 23));
+    await advanceTime(30_000);
+    expectTexts({ availability: 'Resting · back Tue, Jan 12' });
+});
+
 test('the official count changes the rest', async () => {
     await renderRestingPitcher();
     await pressByIds('edit-session');

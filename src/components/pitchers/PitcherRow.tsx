@@ -5,7 +5,7 @@ import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useToday } from '../../hooks/useToday';
 import { useAppSelector } from '../../state/hooks';
 import { selectPitcherOutings } from '../../state/sessions/sessionSelectors';
-import { selectAvailability } from '../../state/workload/workloadSelectors';
+import { selectCurrentAvailability } from '../../state/workload/workloadSelectors';
 import { createThemedStyles, RADIUS, SIZE, SPACE, useColors } from '../../styles/theme';
 import { AvailabilityChip } from '../armCare';
 import { AppIcon, AppText, Fill, Row, Touchable } from '../common';
@@ -55,7 +55,7 @@ export function PitcherRow({ pitcher, isCurrent, onPress }: PitcherRowProps) {
 
 function TodayAvailability({ pitcherId }: { pitcherId: string }) {
     const today = useToday();
-    const availability = useFocusedSelector((state) => selectAvailability(state, pitcherId, today));
+    const availability = useFocusedSelector((state) => selectCurrentAvailability(state, pitcherId, today));
     return <AvailabilityChip availability={availability} testID="availability" />;
 }
 

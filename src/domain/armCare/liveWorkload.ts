@@ -47,7 +47,7 @@ function getStatus(remainingCount: number): LiveWorkload['status'] {
 export function getLiveWorkload(query: ArmCareQuery): LiveWorkload {
     const rules = getArmCareRules(query.pitcher);
     if (!rules) {
-        const total = `${formatPitchCount(countPitchesOn(query.loads, query.date))}`;
+        const total = formatPitchCount(countPitchesOn(query.loads, query.date));
         const source = query.pitcher.level === null ? 'Set age for limits and rest days' : 'Adults have no limit';
         return { status: 'normal', mustRest: false, needsAlert: false, total, scope: 'day', advice: '', source };
     }

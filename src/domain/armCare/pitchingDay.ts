@@ -1,4 +1,4 @@
-import { addDays, type IsoDate } from '../calendar';
+import { addDays, getLaterDate, type IsoDate } from '../calendar';
 import type { Pitcher } from '../pitcher';
 import type { ArmCareRules } from './rules';
 import { sumLoads, type GameLoad } from './workload';
@@ -63,6 +63,6 @@ export function assessPitchingDay(rules: ArmCareRules, { loads: allLoads, date, 
         remainingInGame: gameId === null || rules.gameLimit === null ? Infinity : rules.gameLimit - gamePitchCount,
         consecutiveDays,
         mustRest: owesRest || hasUsedOnlyGame,
-        returnDate: loads.map(getRestedDate).reduce((latest, other) => (other > latest ? other : latest), addDays(date, 1)),
+        returnDate: loads.map(getRestedDate).reduce(getLaterDate, addDays(date, 1)),
     };
 }

@@ -8,7 +8,7 @@ import { renderSessionReport } from '../../services/report/sessionReport';
 import { selectPitcherOutings } from '../sessions/sessionSelectors';
 import { reportFailure, type ReportedThunk } from '../toast/reportFailure';
 import { toastShown } from '../toast/toastSlice';
-import { selectAvailability, selectRecentWorkload } from '../workload/workloadSelectors';
+import { selectCurrentAvailability, selectRecentWorkload } from '../workload/workloadSelectors';
 
 const listNameParts = ({ pitcher, outing }: OutingReview) => [pitcher.name, outing.session.kind, outing.session.date];
 
@@ -45,7 +45,7 @@ export function sharePitcherReport(pitcher: Pitcher): ReportedThunk {
             today,
             history: selectPitcherOutings(state, pitcher.id),
             workload: selectRecentWorkload(state, pitcher.id, today),
-            availability: selectAvailability(state, pitcher.id, today),
+            availability: selectCurrentAvailability(state, pitcher.id, today),
         });
         return shareSheet.sharePdf(html, buildFileName([pitcher.name, 'report', today], 'pdf'), state.settings.paperSize);
     });

@@ -3,7 +3,7 @@ import { getAvailability } from '../../domain/armCare/availability';
 import { getLiveWorkload } from '../../domain/armCare/liveWorkload';
 import type { ArmCareQuery } from '../../domain/armCare/pitchingDay';
 import { listGameLoads, listRecentWorkload } from '../../domain/armCare/workload';
-import type { IsoDate } from '../../domain/calendar';
+import { getLaterDate, type IsoDate } from '../../domain/calendar';
 import { selectPitcher } from '../pitchers/pitcherSelectors';
 import { selectActiveSession, selectPitcherOutings } from '../sessions/sessionSelectors';
 import type { RootState } from '../store';
@@ -28,6 +28,12 @@ const selectArmCareQuery = createSelector(
 );
 
 export const selectAvailability = createSelector([selectArmCareQuery], (query) => query && getAvailability(query));
+
+/** After a move to an earlier time zone the last game can be dated after `today`, and its rest still applies. */
+export function selectCurrentAvailability(state: RootState, pitcherId: string, today: IsoDate) {
+    const loads = selectArmCareQuery(state, pitcherId, today)?.loads ?? [];
+    return selectAvailability(state, pitcherId, loads.map(({ date }) => date).reduce(getLaterDate, today));
+}
 
 /** Availability for a game other than the one under way. */
 export const selectNewGameAvailability = createSelector(
