@@ -76,3 +76,25 @@ test.each([
     await pressByIds('save');
     expect((await app.readStoredData()).plans.map(({ steps }) => steps.length)).toEqual(expected);
 });
+
+test('the digit pad does not offer to remove the speed just entered', async () => {
+    await renderApp(await launchChartingApp({ recordsSpeed: true }), '/play');
+    await pressByIds('pad-1', 'enter-speed', 'digit-6', 'digit-5');
+    expectTexts({ cancel: 'Done' });
+    expect(screen.queryByText('Remove speed')).toBeNull();
+});
+
+test('an earlier speed can be removed', async () => {
+    const app = await launchChartingApp({ recordsSpeed: true });
+    await renderApp(app, '/play');
+    await pressByIds('pad-1', 'enter-speed', 'digit-6', 'digit-5', 'cancel', 'enter-speed', 'confirm');
+    expect((await app.readStoredData()).pitches).toMatchObject([{ mph: null }]);
+});
+
+test('a plan can be deleted', async () => {
+    await renderWithPitcher();
+    await pressByIds('open-settings', 'open-plans');
+    await pressElement(screen.getAllByTestId('delete-plan')[0]);
+    await pressByIds('confirm');
+    expect(screen.getAllByTestId('plan-card')).toHaveLength(2);
+});

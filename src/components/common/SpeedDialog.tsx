@@ -29,6 +29,7 @@ export function SpeedDialog({ pitch, onChange, onClose }: SpeedDialogProps) {
     const isInvalid = digits !== '' && classifySpeedDigits(digits) === 'invalid';
     const isComplete = classifySpeedDigits(digits) === 'complete';
     const hint = isComplete ? 'Got it' : `${isInvalid ? 'Out of range. ' : ''}Enter ${MIN_MPH} to ${MAX_MPH}`;
+    const skipText = pitch.mph === null ? 'Skip' : `Keep ${pitch.mph}`;
     useAnnouncement(hint);
 
     const closeDialog = useEffectEvent(onClose);
@@ -53,10 +54,12 @@ export function SpeedDialog({ pitch, onChange, onClose }: SpeedDialogProps) {
     return (
         <AppDialog
             title={`Speed of pitch #${pitch.seq}`}
-            cancelText={pitch.mph === null ? 'Skip' : `Keep ${pitch.mph}`}
+            cancelText={isComplete ? 'Done' : skipText}
             onCancel={onClose}
             confirm={
-                pitch.mph === null ? undefined : { mode: 'text', text: 'Remove speed', isDestructive: true, onPress: removeSpeed }
+                isComplete || pitch.mph === null
+                    ? undefined
+                    : { mode: 'text', text: 'Remove speed', isDestructive: true, onPress: removeSpeed }
             }
         >
             <AppText variant="display" isCentered>{`${digits || EMPTY_VALUE} mph`}</AppText>
