@@ -6,14 +6,16 @@ import { useAppStore } from '../state/hooks';
 import { selectPitcher } from '../state/pitchers/pitcherSelectors';
 import { selectActiveOuting, selectActivePitcher } from '../state/sessions/sessionSelectors';
 import { startSession } from '../state/sessions/sessionThunks';
-import { selectNewGameAvailability } from '../state/workload/workloadSelectors';
+import { selectAssessmentDate, selectNewGameAvailability } from '../state/workload/workloadSelectors';
 import { waitForWrites } from '../state/writes';
 import { useConfirmation } from './useConfirmation';
 import { useSessionLimitConfirmation } from './useSessionLimitConfirmation';
+import { useToday } from './useToday';
 
 /** The returned function asks every question before it writes, so cancelling any of them changes nothing. */
 export function useStartSession(): (pitcherId: string, setup: SessionSetup) => Promise<boolean> {
     const { dispatch, getState } = useAppStore();
+    const today = useToday();
     const requestConfirmation = useConfirmation();
     const confirmSessionLimit = useSessionLimitConfirmation();
 
@@ -32,7 +34,9 @@ export function useStartSession(): (pitcherId: string, setup: SessionSetup) => P
 
     async function confirmRestWarning(pitcherId: string, { kind, date }: SessionSetup): Promise<boolean> {
         const pitcher = selectPitcher(getState(), pitcherId);
-        const availability = selectNewGameAvailability(getState(), pitcherId, date);
+        // A backdated game is judged by the games before it.
+        const assessmentDate = date < today ? date : selectAssessmentDate(getState(), pitcherId, date);
+        const availability = selectNewGameAvailability(getState(), pitcherId, assessmentDate);
         if (kind !== 'game' || !pitcher || availability?.status !== 'resting') return true;
         return requestConfirmation({
             title: `${pitcher.name} should be resting`,

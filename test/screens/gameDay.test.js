@@ -102,3 +102,34 @@ test('cancelling the sixth-session question cancels the change of pitcher', asyn
     await pressByIds('cancel');
     expectTexts({ 'live-pitcher': 'Sam Reed', 'total-pitches': '1' });
 });
+
+test('a new game warns when a time zone change moves today before the last game', async () => {
+    const app = await renderRestingPitcher();
+    app.services.setCurrentTime(new Date(2027, 0, 10, 23));
+    await pressByIds('new-session', 'save');
+    expect(screen.getByText('Sam Reed should be resting')).toBeOnTheScreen();
+});
+
+test('the count and the inning can be set by hand', async () => {
+    await renderApp(await launchChartingApp({ kind: 'game', tracksCount: true }), '/play');
+    await pressByIds('edit-situation', 'set-balls-3', 'set-strikes-1', 'inning-increase', 'confirm');
+    expectTexts({ count: '3-1', 'edit-situation': /Inning 2/ });
+});
+
+test.each([
+    ['next-batter', '0'],
+    ['intentional-walk', '1'],
+])('%s gives one batter and %s walks', async (testId, walkCount) => {
+    await renderApp(await launchChartingApp({ kind: 'game', tracksCount: true }), '/play');
+    await pressByIds('edit-situation', testId, 'tab-summary');
+    expectTexts({ 'summary-batters': '1', 'summary-walks': walkCount });
+});
+
+test.each([
+    [[], 'Resting · back Tue, Jan 12'],
+    [['never-thrown'], 'Available'],
+])('deleting a game with %j leaves "%s"', async (testIds, expected) => {
+    await renderRestingPitcher();
+    await pressByIds('edit-session', 'delete-session', ...testIds, 'confirm');
+    expectTexts({ availability: expected });
+});

@@ -30,10 +30,13 @@ const selectArmCareQuery = createSelector(
 export const selectAvailability = createSelector([selectArmCareQuery], (query) => query && getAvailability(query));
 
 /** After a move to an earlier time zone the last game can be dated after `today`, and its rest still applies. */
-export function selectCurrentAvailability(state: RootState, pitcherId: string, today: IsoDate) {
+export function selectAssessmentDate(state: RootState, pitcherId: string, today: IsoDate): IsoDate {
     const loads = selectArmCareQuery(state, pitcherId, today)?.loads ?? [];
-    return selectAvailability(state, pitcherId, loads.map(({ date }) => date).reduce(getLaterDate, today));
+    return loads.map(({ date }) => date).reduce(getLaterDate, today);
 }
+
+export const selectCurrentAvailability = (state: RootState, pitcherId: string, today: IsoDate) =>
+    selectAvailability(state, pitcherId, selectAssessmentDate(state, pitcherId, today));
 
 /** Availability for a game other than the one under way. */
 export const selectNewGameAvailability = createSelector(
