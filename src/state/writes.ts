@@ -1,7 +1,7 @@
 import { readMetadata } from '../db/appData';
 import type { Tables } from '../db/database';
 import { metadataLoaded } from './loadActions';
-import type { AppThunk } from './store';
+import type { AppThunk, ThunkContext } from './store';
 import { reportFailure, type ReportedThunk } from './toast/reportFailure';
 
 /** Resolves to true once the write has committed. */
@@ -24,6 +24,16 @@ export function commitMetadata(operation: (tables: Tables) => Promise<void>): Ap
         });
         dispatch(metadataLoaded(metadata));
     };
+}
+
+/** Queues a metadata write that does not depend on the store's state. */
+export function queueMetadataWrite(
+    failureMessage: string,
+    operation: (tables: Tables, context: ThunkContext) => Promise<void>
+): WriteThunk {
+    return queueWrite(failureMessage, (dispatch, _getState, context) =>
+        dispatch(commitMetadata((tables) => operation(tables, context)))
+    );
 }
 
 export function waitForWrites(): AppThunk<Promise<void>> {

@@ -1,7 +1,8 @@
 import { formatWeekdayDate } from '../calendar';
 import { formatPitchCount, joinDetails } from '../format';
-import { assessPitchingDay, countPitchesOn, type ArmCareQuery } from './pitchingDay';
+import { assessPitchingDay, type ArmCareQuery } from './pitchingDay';
 import { getArmCareRules } from './rules';
+import { countPitchesOn } from './workload';
 
 export interface Availability {
     status: 'available' | 'limited' | 'resting' | 'unknown';

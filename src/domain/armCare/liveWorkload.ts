@@ -1,6 +1,7 @@
 import { formatPitchCount, formatQuantity } from '../format';
-import { assessPitchingDay, countPitchesOn, type ArmCareQuery, type PitchingDay } from './pitchingDay';
+import { assessPitchingDay, type ArmCareQuery, type PitchingDay } from './pitchingDay';
 import { getArmCareRules, type ArmCareRules } from './rules';
+import { countPitchesOn } from './workload';
 
 const NEAR_LIMIT_PITCH_COUNT = 5;
 

@@ -1,7 +1,7 @@
 import { addDays, getLaterDate, type IsoDate } from '../calendar';
 import type { Pitcher } from '../pitcher';
 import type { ArmCareRules } from './rules';
-import { sumLoads, type GameLoad } from './workload';
+import { countPitchesOn, sumLoads, type GameLoad } from './workload';
 
 export interface ArmCareQuery {
     pitcher: Pitcher;
@@ -25,10 +25,6 @@ export interface PitchingDay {
     mustRest: boolean;
     /** The first later date on which the pitcher may pitch. */
     returnDate: IsoDate;
-}
-
-export function countPitchesOn(loads: readonly GameLoad[], date: IsoDate): number {
-    return sumLoads(loads, (load) => load.date === date);
 }
 
 /** Counts `date` itself and the unbroken run of pitching days before it. */

@@ -38,6 +38,10 @@ export function sumLoads(loads: readonly GameLoad[], predicate: (load: GameLoad)
     return sumBy(loads.filter(predicate), (load) => load.pitchCount);
 }
 
+export function countPitchesOn(loads: readonly GameLoad[], date: IsoDate): number {
+    return sumLoads(loads, (load) => load.date === date);
+}
+
 /** Returns the 14 days that end with `lastDate`, oldest first. */
 export function listRecentWorkload(
     outings: readonly Outing[],
@@ -50,7 +54,7 @@ export function listRecentWorkload(
         const bullpens = outings.filter(({ session }) => session.kind === 'bullpen' && session.date === date);
         return {
             date,
-            gamePitchCount: sumLoads(loads, (load) => load.date === date),
+            gamePitchCount: countPitchesOn(loads, date),
             bullpenPitchCount: sumBy(bullpens, ({ pitches }) => pitches.length),
         };
     });

@@ -53,9 +53,9 @@ function checkSessions({ sessions, appState }: AppData): void {
 }
 
 function checkTimelines({ sessions, pitches, events }: AppData): void {
-    const sessionsById = new Map(sessions.map((session) => [session.id, session]));
-    checkRows('Pitch', pitches, ({ sessionId }) => sessionsById.has(sessionId), 'belongs to no session');
-    checkRows('Event', events, ({ sessionId }) => sessionsById.has(sessionId), 'belongs to no session');
+    const sessionIds = new Set(sessions.map(({ id }) => id));
+    checkRows('Pitch', pitches, ({ sessionId }) => sessionIds.has(sessionId), 'belongs to no session');
+    checkRows('Event', events, ({ sessionId }) => sessionIds.has(sessionId), 'belongs to no session');
     checkRows(
         'Pitch',
         pitches,

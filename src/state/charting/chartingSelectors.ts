@@ -32,8 +32,12 @@ export function selectLastOutcomeName(state: RootState): string | undefined {
 
 export const selectPlanProgress = createSelector([selectActiveOuting], (outing) => (outing ? derivePlanProgress(outing) : null));
 
-export const selectNextType = (state: RootState) =>
-    state.charting.overrides.type ?? selectPlanProgress(state)?.step?.type ?? selectChosenType(state);
+/** A queued pitch passes the choices that stood at its tap. */
+export const selectNextType = (
+    state: RootState,
+    overrideType = state.charting.overrides.type,
+    chosenType = selectChosenType(state)
+) => overrideType ?? selectPlanProgress(state)?.step?.type ?? chosenType;
 
 export const selectTarget = (state: RootState) =>
     selectPlanProgress(state)?.step?.target ?? selectActiveSession(state)?.target ?? null;

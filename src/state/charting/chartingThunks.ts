@@ -7,7 +7,7 @@ import { selectActiveSession } from '../sessions/sessionSelectors';
 import { sessionUpdated } from '../sessions/sessionsSlice';
 import { selectLiveWorkload } from '../workload/workloadSelectors';
 import { queueWrite, type WriteThunk } from '../writes';
-import { selectChosenType, selectLastPitch, selectPlanProgress, selectTarget } from './chartingSelectors';
+import { selectChosenType, selectLastPitch, selectNextType, selectPlanProgress, selectTarget } from './chartingSelectors';
 import { overridesRestored, overridesUsed, targetModeSet, typeChosen, typeOverridden, typeWriteSettled } from './chartingSlice';
 import { signalResult } from './feedbackThunks';
 import { queueOutingWrite } from './queueOutingWrite';
@@ -45,7 +45,7 @@ export function recordPitch(zone: Zone): WriteThunk {
                     id: createId(),
                     sessionId: session.id,
                     seq: (selectLastPitch(state)?.seq ?? 0) + 1,
-                    type: overrides.type ?? selectPlanProgress(state)?.step?.type ?? chosenType,
+                    type: selectNextType(state, overrides.type, chosenType),
                     zone,
                     isStrike: overrides.isStrike || isInStrikeZone(zone),
                     call: null,

@@ -1,6 +1,6 @@
 import { PITCHER_LIMIT_MESSAGE, type PitcherDetails } from '../../domain/pitcher';
 import { RuleViolationError } from '../toast/reportFailure';
-import { commitMetadata, queueWrite, type WriteThunk } from '../writes';
+import { commitMetadata, queueMetadataWrite, queueWrite, type WriteThunk } from '../writes';
 import { selectIsAtPitcherLimit, selectPitchers } from './pitcherSelectors';
 
 export function addPitcher(details: PitcherDetails): WriteThunk {
@@ -18,15 +18,9 @@ export function addPitcher(details: PitcherDetails): WriteThunk {
 }
 
 export function updatePitcher(pitcherId: string, details: PitcherDetails): WriteThunk {
-    return queueWrite(
-        'Pitcher not saved',
-        commitMetadata((tables) => tables.pitchers.update(pitcherId, details))
-    );
+    return queueMetadataWrite('Pitcher not saved', (tables) => tables.pitchers.update(pitcherId, details));
 }
 
 export function deletePitcher(pitcherId: string): WriteThunk {
-    return queueWrite(
-        'Pitcher not deleted',
-        commitMetadata((tables) => tables.pitchers.remove(pitcherId))
-    );
+    return queueMetadataWrite('Pitcher not deleted', (tables) => tables.pitchers.remove(pitcherId));
 }

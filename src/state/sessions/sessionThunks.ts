@@ -8,7 +8,7 @@ import { selectSituation } from '../charting/chartingSelectors';
 import { selectPitcher } from '../pitchers/pitcherSelectors';
 import { sessionOpened } from '../review/reviewSlice';
 import type { AppThunk } from '../store';
-import { commitMetadata, queueWrite, type WriteThunk } from '../writes';
+import { commitMetadata, queueMetadataWrite, queueWrite, type WriteThunk } from '../writes';
 import { activeSessionChanged } from './sessionActions';
 import { selectActiveOuting, selectActiveSession, selectOuting, selectOutingOverLimit } from './sessionSelectors';
 
@@ -80,10 +80,7 @@ export function endSession(): WriteThunk {
 type SessionChanges = Partial<Pick<Session, 'date' | 'comment' | 'officialPitchCount' | 'stalePromptAt'>>;
 
 export function updateSession(sessionId: string, changes: SessionChanges): WriteThunk {
-    return queueWrite(
-        'Session not saved',
-        commitMetadata((tables) => tables.sessions.update(sessionId, changes))
-    );
+    return queueMetadataWrite('Session not saved', (tables) => tables.sessions.update(sessionId, changes));
 }
 
 export function deleteSession(sessionId: string, { keepsWorkload }: { keepsWorkload: boolean }): WriteThunk {

@@ -1,9 +1,6 @@
 import type { Settings } from '../../domain/settings';
-import { commitMetadata, queueWrite, type WriteThunk } from '../writes';
+import { queueMetadataWrite, type WriteThunk } from '../writes';
 
 export function updateSettings(changes: Partial<Settings>): WriteThunk {
-    return queueWrite(
-        'Setting not saved',
-        commitMetadata((tables) => tables.settings.update(changes))
-    );
+    return queueMetadataWrite('Setting not saved', (tables) => tables.settings.update(changes));
 }
